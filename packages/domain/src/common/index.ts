@@ -1,0 +1,4 @@
+export * from './dates';
+export * from './inputLimits';
+export * from './numbers';
+export * from './text';
