@@ -1,1 +1,13 @@
-export {};
+export * from './archiving';
+export * from './breaks';
+export * from './checkIns';
+export * from './dayStatus';
+export * from './dueDates';
+export { getNextDueDate } from './dueDays';
+export * from './editing';
+export * from './ordering';
+export { getEarliestPauseDate, mergePauses } from './pauses';
+export * from './planLimits';
+export { getHabitStartDate, listSchedules, type HabitTimeline, type Recurrence } from './schedules';
+export * from './startDate';
+export * from './streaks';

@@ -1,1 +1,10 @@
-export {};
+export {
+  getCompletion,
+  getCompletionPercent,
+  getHabitCompletion,
+  getRecentHabitCompletion,
+  type Completion,
+} from './completion';
+export * from './dailyCounts';
+export * from './perfectDays';
+export * from './weeklyTrend';
