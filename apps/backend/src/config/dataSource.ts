@@ -1,0 +1,29 @@
+import 'reflect-metadata';
+import pg from 'pg';
+import { DataSource } from 'typeorm';
+import { entities } from '../entities/index.js';
+import { migrations } from '../migrations/index.js';
+import { PostgresNamingStrategy } from './namingStrategy.js';
+
+export const DEFAULT_POOL_SIZE = 10;
+const CONNECT_TIMEOUT_MS = 5000;
+
+// By default pg turns a `date` into a Date at local midnight, and a `bigint` into a string.
+pg.types.setTypeParser(pg.types.builtins.DATE, String);
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+/** Returns a data source that is not yet initialised. */
+export function buildDataSource(databaseUrl: string, poolSize = DEFAULT_POOL_SIZE): DataSource {
+  return new DataSource({
+    type: 'postgres',
+    driver: pg,
+    url: databaseUrl,
+    applicationName: 'moonlap',
+    poolSize,
+    connectTimeoutMS: CONNECT_TIMEOUT_MS,
+    installExtensions: false,
+    namingStrategy: new PostgresNamingStrategy(),
+    entities,
+    migrations,
+  });
+}

@@ -1,0 +1,19 @@
+import { FeedbackEntity } from './feedback.entity.js';
+import { PasskeyEntity } from './passkey.entity.js';
+import { PasskeyCeremonyEntity } from './passkeyCeremony.entity.js';
+import { PremiumPeriodEntity } from './premiumPeriod.entity.js';
+import { RateLimitEntity } from './rateLimit.entity.js';
+import { SessionEntity } from './session.entity.js';
+import { SignInCodeEntity } from './signInCode.entity.js';
+import { UserEntity } from './user.entity.js';
+
+export const entities = [
+  UserEntity,
+  SessionEntity,
+  SignInCodeEntity,
+  PasskeyEntity,
+  PasskeyCeremonyEntity,
+  PremiumPeriodEntity,
+  FeedbackEntity,
+  RateLimitEntity,
+];

@@ -1,0 +1,34 @@
+import type { Request, RequestHandler } from 'express';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
+import type { RateLimit, RateLimitName } from '../config/appConfig.js';
+import type { Dependencies } from '../dependencies.js';
+import { consumeOrThrow, enforceRateLimit } from '../services/rateLimit.service.js';
+import { getAuthenticatedUser } from './authenticate.js';
+
+function getIpKey(request: Request): string {
+  return request.ip ?? 'unknown';
+}
+
+/** Limits requests by IP address in this process's memory, at no cost to the database. */
+export function limitInMemoryByIp({ maxCount, windowSeconds }: RateLimit): RequestHandler {
+  const limiter = new RateLimiterMemory({ points: maxCount, duration: windowSeconds });
+  return async (request, _response, next) => {
+    await consumeOrThrow(limiter, getIpKey(request));
+    next();
+  };
+}
+
+export function limitByIp(dependencies: Dependencies, name: RateLimitName): RequestHandler {
+  return async (request, _response, next) => {
+    await enforceRateLimit(dependencies, name, getIpKey(request));
+    next();
+  };
+}
+
+/** Must follow the authenticate middleware. */
+export function limitByUser(dependencies: Dependencies, name: RateLimitName): RequestHandler {
+  return async (_request, response, next) => {
+    await enforceRateLimit(dependencies, name, getAuthenticatedUser(response).id);
+    next();
+  };
+}
