@@ -1,1 +1,12 @@
-export {};
+export * from './comparison';
+export * from './energy';
+export * from './facts';
+export * from './lookup';
+export * from './pdf/pdfContent';
+export * from './pdf/sprintPdf';
+export * from './phases';
+export * from './reflection';
+export * from './report';
+export * from './ringArcs';
+export * from './setup';
+export * from './spheres';
