@@ -35,8 +35,8 @@ export interface ApiClient {
 export interface ApiSession {
   token: string;
   /** Aborts every request of the session. */
-  signal: AbortSignal;
-  onUnauthorized(): void;
+  signal?: AbortSignal;
+  onUnauthorized?(): void;
 }
 
 /** Returns a client whose methods reject with `ApiError`. Without `session`, only public routes work. */
@@ -65,9 +65,29 @@ export function createApiClient(httpClient: AxiosInstance, session?: ApiSession)
     } catch (cause) {
       const error = convertRequestError(cause);
       if (error instanceof ApiError && error.code === 'unauthorized') {
-        session?.onUnauthorized();
+        session?.onUnauthorized?.();
       }
       throw error;
+    }
+  }
+
+  /** Aborts with `signal` or with the session. React Native has no `AbortSignal.any`. */
+  async function scanFood(data: FormData, signal: AbortSignal): Promise<Api.FoodScan> {
+    const controller = new AbortController();
+    const abortRequest = (): void => controller.abort();
+    const sourceSignals = [signal, session?.signal];
+    sourceSignals.forEach((source) => source?.addEventListener('abort', abortRequest));
+    if (sourceSignals.some((source) => source?.aborted)) {
+      abortRequest();
+    }
+    try {
+      return await sendRequest('POST', '/food/scan', {
+        data,
+        signal: controller.signal,
+        headers: { 'Content-Type': 'multipart/form-data' },
+      });
+    } finally {
+      sourceSignals.forEach((source) => source?.removeEventListener('abort', abortRequest));
     }
   }
 
@@ -92,12 +112,7 @@ export function createApiClient(httpClient: AxiosInstance, session?: ApiSession)
     withdrawChallenge: (id) => sendRequest('DELETE', `/challenges/${id}`),
     joinChallenge: (id, data) => sendRequest('POST', `/challenges/${id}/join`, { data }),
     reportChallenge: (id) => sendRequest('POST', `/challenges/${id}/report`),
-    scanFood: (data, signal) =>
-      sendRequest('POST', '/food/scan', {
-        data,
-        signal,
-        headers: { 'Content-Type': 'multipart/form-data' },
-      }),
+    scanFood,
     sendFeedback: (data) => sendRequest('POST', '/feedback', { data }),
   };
 }

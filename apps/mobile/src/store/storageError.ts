@@ -1,0 +1,6 @@
+export class StorageError extends Error {
+  constructor(message: string, cause: unknown) {
+    super(message, { cause });
+    this.name = 'StorageError';
+  }
+}
