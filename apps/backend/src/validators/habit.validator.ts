@@ -53,7 +53,10 @@ export const habitSchema = z
   .meta({ id: 'Habit' });
 
 const habitDayFields = {
-  id: z.string().max(47).meta({ description: '`habitId:date`' }),
+  id: z
+    .string()
+    .regex(/^[0-9a-f-]{36}:\d{4}-\d{2}-\d{2}$/)
+    .meta({ description: '`habitId:date`' }),
   habitId: uuidSchema,
   date: localDateSchema,
 };

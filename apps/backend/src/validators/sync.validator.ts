@@ -63,6 +63,12 @@ export const pushRequestSchema = z
   .object({ today: localDateSchema, changes: z.array(changeSchema).max(MAX_PUSH_CHANGE_COUNT) })
   .meta({ id: 'PushRequest' });
 
+/** What the route checks. The changes are validated one by one, so that a bad one blocks no other. */
+export const pushEnvelopeSchema = z.object({
+  today: localDateSchema,
+  changes: z.array(z.unknown()).max(MAX_PUSH_CHANGE_COUNT),
+});
+
 export const changeCodeSchema = z
   .enum([
     'invalid_change',
@@ -106,3 +112,10 @@ export const pullResponseSchema = z
     latestCursor: z.int().meta({ description: 'More pages follow while cursor is below it.' }),
   })
   .meta({ id: 'PullResponse' });
+
+export type PushEnvelope = z.infer<typeof pushEnvelopeSchema>;
+export type Change = z.infer<typeof changeSchema>;
+export type ChangeCode = z.infer<typeof changeCodeSchema>;
+export type ChangeResult = z.infer<typeof changeResultSchema>;
+export type PushResponse = z.infer<typeof pushResponseSchema>;
+export type PullResponse = z.infer<typeof pullResponseSchema>;
