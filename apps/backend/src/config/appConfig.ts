@@ -15,6 +15,7 @@ export const DEFAULT_RATE_LIMITS = {
   passkeyRegistrationsByUser: { maxCount: 30, windowSeconds: 60 * 60 },
   purchasesByUser: { maxCount: 60, windowSeconds: 60 * 60 },
   feedbackByUser: { maxCount: 30, windowSeconds: 24 * 60 * 60 },
+  challengeCreationsByUser: { maxCount: 20, windowSeconds: 24 * 60 * 60 },
   challengeWritesByUser: { maxCount: 120, windowSeconds: 60 * 60 },
   foodScansByUser: { maxCount: 120, windowSeconds: 60 * 60 },
 } satisfies Record<string, RateLimit>;

@@ -25,16 +25,20 @@ export const challengeSchema = z
   })
   .meta({ id: 'Challenge' });
 
-export const createChallengeRequestSchema = z
-  .object(challengeFields)
-  .meta({
-    id: 'CreateChallengeRequest',
-    description: 'The client chooses id, so that a retry creates nothing twice.',
-  });
+export const createChallengeRequestSchema = z.object(challengeFields).meta({
+  id: 'CreateChallengeRequest',
+  description: 'The client chooses id, so that a retry creates nothing twice.',
+});
+
+export const CURSOR_SEPARATOR = '_';
+
+function isCursor(text: string): boolean {
+  return z.tuple([timestampSchema, uuidSchema]).safeParse(text.split(CURSOR_SEPARATOR)).success;
+}
 
 export const challengeListQuerySchema = z.object({
   search: buildTextSchema(0, 40).optional(),
-  cursor: z.string().max(200).optional(),
+  cursor: z.string().max(200).refine(isCursor, 'must be the nextCursor of a page').optional(),
 });
 
 export const challengePageSchema = z
@@ -54,3 +58,9 @@ export const joinChallengeRequestSchema = z
 export const joinChallengeResponseSchema = z
   .object({ challenge: challengeSchema, habit: habitSchema })
   .meta({ id: 'JoinChallengeResponse' });
+
+export type Challenge = z.infer<typeof challengeSchema>;
+export type CreateChallengeRequest = z.infer<typeof createChallengeRequestSchema>;
+export type ChallengeListQuery = z.infer<typeof challengeListQuerySchema>;
+export type ChallengePage = z.infer<typeof challengePageSchema>;
+export type JoinChallengeResponse = z.infer<typeof joinChallengeResponseSchema>;
