@@ -1,1 +1,3 @@
-export {};
+export * from './quietHours';
+export * from './waterDays';
+export * from './waterSettings';
