@@ -2,6 +2,8 @@ import 'reflect-metadata';
 import pg from 'pg';
 import { DataSource } from 'typeorm';
 import { entities } from '../entities/index.js';
+import { describeConnectionFailure } from '../errors/databaseErrors.js';
+import { StartupError } from '../errors/startupError.js';
 import { migrations } from '../migrations/index.js';
 import { PostgresNamingStrategy } from './namingStrategy.js';
 
@@ -21,9 +23,19 @@ export function buildDataSource(databaseUrl: string, poolSize = DEFAULT_POOL_SIZ
     applicationName: 'moonlap',
     poolSize,
     connectTimeoutMS: CONNECT_TIMEOUT_MS,
+    extra: { keepAlive: true },
     installExtensions: false,
     namingStrategy: new PostgresNamingStrategy(),
     entities,
     migrations,
   });
+}
+
+/** Returns an initialised data source, or throws a `StartupError` that names the cause. */
+export async function connectDatabase(databaseUrl: string, poolSize?: number): Promise<DataSource> {
+  try {
+    return await buildDataSource(databaseUrl, poolSize).initialize();
+  } catch (error) {
+    throw new StartupError(describeConnectionFailure(databaseUrl, error));
+  }
 }

@@ -14,3 +14,21 @@ export function isDatabaseUnavailableError(error: unknown): boolean {
   const code = 'code' in error ? String(error.code) : '';
   return UNAVAILABLE_CODE_PATTERN.test(code) || UNAVAILABLE_MESSAGE_PATTERN.test(error.message);
 }
+
+/** Returns whether `error` comes from writing a row for a user who was deleted meanwhile. */
+export function isDeletedUserError(error: unknown): boolean {
+  return (
+    error instanceof Error &&
+    'constraint' in error &&
+    String(error.constraint).endsWith('_user_id_fkey') &&
+    'detail' in error &&
+    String(error.detail).includes('"users"')
+  );
+}
+
+/** Describes a failed connection in one line that holds no credentials. */
+export function describeConnectionFailure(databaseUrl: string, error: unknown): string {
+  // A refusal on several addresses is an AggregateError with a code and an empty message.
+  const { message, code } = error as NodeJS.ErrnoException;
+  return `Cannot connect to PostgreSQL at ${new URL(databaseUrl).host} (${message || code}). Start it, or correct DATABASE_URL.`;
+}

@@ -1,6 +1,6 @@
 import type { ErrorRequestHandler, RequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { isDatabaseUnavailableError } from '../errors/databaseErrors.js';
+import { isDatabaseUnavailableError, isDeletedUserError } from '../errors/databaseErrors.js';
 import { HttpError } from '../errors/httpError.js';
 
 const DATABASE_RETRY_AFTER_SECONDS = 2;
@@ -21,6 +21,9 @@ function convertToHttpError(error: unknown): HttpError {
   }
   if (clientErrorStatus !== null) {
     return new HttpError('invalid_request', 'The URL is malformed or the body is not UTF-8 JSON.');
+  }
+  if (isDeletedUserError(error)) {
+    return new HttpError('unauthorized', 'The account no longer exists.');
   }
   if (isDatabaseUnavailableError(error)) {
     return new HttpError('service_unavailable', 'The database is unavailable.', {

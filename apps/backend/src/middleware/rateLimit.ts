@@ -1,12 +1,19 @@
+import { isIPv6 } from 'node:net';
 import type { Request, RequestHandler } from 'express';
+import ipaddr from 'ipaddr.js';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import type { RateLimit, RateLimitName } from '../config/appConfig.js';
 import type { Dependencies } from '../dependencies.js';
 import { consumeOrThrow, enforceRateLimit } from '../services/rateLimit.service.js';
 import { getAuthenticatedUser } from './authenticate.js';
 
-function getIpKey(request: Request): string {
-  return request.ip ?? 'unknown';
+/** One IPv6 subscriber controls a whole /64 network, so its addresses share a key. */
+function getIpKey({ ip = 'unknown' }: Request): string {
+  if (!isIPv6(ip) || !ipaddr.isValid(ip)) {
+    return ip;
+  }
+  const address = ipaddr.process(ip);
+  return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
 }
 
 /** Limits requests by IP address in this process's memory, at no cost to the database. */

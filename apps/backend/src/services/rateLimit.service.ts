@@ -8,6 +8,22 @@ import type { Dependencies } from '../dependencies.js';
 import { HttpError } from '../errors/httpError.js';
 import { hashWithSecret } from './hashing.js';
 
+function buildDatabaseLimiter(
+  { config, dataSource }: Dependencies,
+  name: RateLimitName,
+): RateLimiterPostgres {
+  return new RateLimiterPostgres({
+    storeClient: dataSource,
+    storeType: 'typeorm',
+    tableName: 'rate_limits',
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+    keyPrefix: name,
+    points: config.rateLimits[name].maxCount,
+    duration: config.rateLimits[name].windowSeconds,
+  });
+}
+
 /** Counts one use of `key`, and throws `rate_limited` once `limiter` is exhausted. */
 export async function consumeOrThrow(limiter: RateLimiterAbstract, key: string): Promise<void> {
   try {
@@ -25,19 +41,29 @@ export async function consumeOrThrow(limiter: RateLimiterAbstract, key: string):
 
 /** Counts one use of `key` in PostgreSQL, where every instance sees it. The key is stored hashed. */
 export async function enforceRateLimit(
-  { config, dataSource }: Dependencies,
+  dependencies: Dependencies,
   name: RateLimitName,
   key: string,
 ): Promise<void> {
-  const limiter = new RateLimiterPostgres({
-    storeClient: dataSource,
-    storeType: 'typeorm',
-    tableName: 'rate_limits',
-    tableCreated: true,
-    clearExpiredByTimeout: false,
-    keyPrefix: name,
-    points: config.rateLimits[name].maxCount,
-    duration: config.rateLimits[name].windowSeconds,
-  });
-  await consumeOrThrow(limiter, hashWithSecret(config.hashSecret, key));
+  const keyHash = hashWithSecret(dependencies.config.hashSecret, key);
+  await consumeOrThrow(buildDatabaseLimiter(dependencies, name), keyHash);
+}
+
+/** Takes back one use that `enforceRateLimit` counted. */
+export async function refundRateLimit(
+  dependencies: Dependencies,
+  name: RateLimitName,
+  key: string,
+): Promise<void> {
+  const keyHash = hashWithSecret(dependencies.config.hashSecret, key);
+  await buildDatabaseLimiter(dependencies, name).reward(keyHash);
+}
+
+/** Returns the primary key that each limit's row for `key` would have in `rate_limits`. */
+export function listRateLimitRowKeys(dependencies: Dependencies, key: string): string[] {
+  const { hashSecret, rateLimits } = dependencies.config;
+  const keyHash = hashWithSecret(hashSecret, key);
+  return (Object.keys(rateLimits) as RateLimitName[]).map((name) =>
+    buildDatabaseLimiter(dependencies, name).getKey(keyHash),
+  );
 }

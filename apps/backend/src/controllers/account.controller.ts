@@ -1,0 +1,25 @@
+import type { RequestHandler } from 'express';
+import type { Dependencies } from '../dependencies.js';
+import { getAuthenticatedUser } from '../middleware/authenticate.js';
+import { applyPurchase, deleteUser, serializeUser } from '../services/account.service.js';
+
+export function getAccount({ clock }: Dependencies): RequestHandler {
+  return (_request, response) => {
+    response.json(serializeUser(getAuthenticatedUser(response), clock.getNow()));
+  };
+}
+
+export function deleteAccount(dependencies: Dependencies): RequestHandler {
+  return async (_request, response) => {
+    await deleteUser(dependencies, getAuthenticatedUser(response));
+    response.status(204).end();
+  };
+}
+
+export function verifyPurchase(dependencies: Dependencies): RequestHandler {
+  return async (request, response) => {
+    const { id } = getAuthenticatedUser(response);
+    const user = await applyPurchase(dependencies, id, request.body.receipt);
+    response.json(serializeUser(user, dependencies.clock.getNow()));
+  };
+}
