@@ -10,6 +10,9 @@ import { PostgresNamingStrategy } from './namingStrategy.js';
 export const DEFAULT_POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 5000;
 
+/** Frees the row locks of an instance whose host vanished in the middle of a transaction. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+
 // By default pg turns a `date` into a Date at local midnight, and a `bigint` into a string.
 pg.types.setTypeParser(pg.types.builtins.DATE, String);
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -23,7 +26,7 @@ export function buildDataSource(databaseUrl: string, poolSize = DEFAULT_POOL_SIZ
     applicationName: 'moonlap',
     poolSize,
     connectTimeoutMS: CONNECT_TIMEOUT_MS,
-    extra: { keepAlive: true },
+    extra: { keepAlive: true, idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS },
     installExtensions: false,
     namingStrategy: new PostgresNamingStrategy(),
     entities,

@@ -1,6 +1,6 @@
 import type { ErrorRequestHandler, RequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { isDatabaseUnavailableError, isDeletedUserError } from '../errors/databaseErrors.js';
+import { isTransientDatabaseError, isDeletedUserError } from '../errors/databaseErrors.js';
 import { HttpError } from '../errors/httpError.js';
 
 const DATABASE_RETRY_AFTER_SECONDS = 2;
@@ -25,8 +25,8 @@ function convertToHttpError(error: unknown): HttpError {
   if (isDeletedUserError(error)) {
     return new HttpError('unauthorized', 'The account no longer exists.');
   }
-  if (isDatabaseUnavailableError(error)) {
-    return new HttpError('service_unavailable', 'The database is unavailable.', {
+  if (isTransientDatabaseError(error)) {
+    return new HttpError('service_unavailable', 'The database is temporarily unavailable.', {
       retryAfterSeconds: DATABASE_RETRY_AFTER_SECONDS,
     });
   }

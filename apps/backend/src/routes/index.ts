@@ -5,6 +5,7 @@ import { buildAuthRouter } from './auth.routes.js';
 import { buildChallengeRouter } from './challenge.routes.js';
 import { buildConfigRouter } from './config.routes.js';
 import { buildFeedbackRouter } from './feedback.routes.js';
+import { buildFoodRouter } from './food.routes.js';
 import { buildHealthRouter } from './health.routes.js';
 import { buildPasskeyRouter } from './passkey.routes.js';
 import { buildSyncRouter } from './sync.routes.js';
@@ -19,6 +20,7 @@ export function buildRouters(dependencies: Dependencies): Router[] {
     buildChallengeRouter(dependencies),
     buildConfigRouter(dependencies),
     buildFeedbackRouter(dependencies),
+    buildFoodRouter(dependencies),
     buildHealthRouter(dependencies),
     buildPasskeyRouter(dependencies),
     buildWellKnownRouter(dependencies),

@@ -1,0 +1,125 @@
+import { randomUUID } from 'node:crypto';
+import { expect, it } from 'vitest';
+import { hashWithSecret } from '../src/services/hashing.js';
+import { createSession } from '../src/services/session.service.js';
+import { buildOneOfEach } from './support/recordBuilders.js';
+import { requestCode, signInWithCode } from './support/signIn.js';
+import { registerPasskey } from './support/softwareAuthenticator.js';
+import { TEST_NOW } from './support/testClock.js';
+import { setUpTestServer } from './support/testServer.js';
+
+const server = setUpTestServer();
+
+const TODAY = TEST_NOW.slice(0, 10);
+const TABLES_WITHOUT_USER_DATA = ['migrations'];
+
+async function createChallenge(user) {
+  const challenge = { id: randomUUID(), title: randomUUID(), icon: '🚶', days: 7, shared: true };
+  return (await user.api.post('/challenges').send(challenge).expect(200)).body;
+}
+
+function joinChallenge(user, challenge) {
+  return user.api.post(`/challenges/${challenge.id}/join`).send({ today: TODAY }).expect(200);
+}
+
+async function createUserWithRowsInEveryTable() {
+  const user = await server.createUser({ plan: 'premium' });
+  const changes = buildOneOfEach();
+  await user.api.put('/sync').send({ today: TODAY, changes }).expect(200, { results: [] });
+  await joinChallenge(user, await createChallenge(user));
+  const otherChallenge = await createChallenge(await server.createUser());
+  await user.api.post(`/challenges/${otherChallenge.id}/report`).expect(204);
+  await user.api.post('/feedback').send({ id: randomUUID(), message: 'A suggestion' }).expect(204);
+  await registerPasskey(user);
+  await user.api.post('/passkeys/options').expect(200);
+  await requestCode(server, user.email);
+  return user;
+}
+
+async function listUserDataTables() {
+  const rows = await server.dataSource.query(
+    `SELECT tablename FROM pg_tables WHERE schemaname = 'public' ORDER BY tablename`,
+  );
+  return rows
+    .map((row) => row.tablename)
+    .filter((name) => !TABLES_WITHOUT_USER_DATA.includes(name));
+}
+
+/** Returns the tables in which any column holds the user's id or address, plain or hashed. */
+async function listTablesThatMention({ id, email }) {
+  const { hashSecret } = server.dependencies.config;
+  const patterns = [id, email]
+    .flatMap((key) => [key, hashWithSecret(hashSecret, key)])
+    .map((key) => `%${key}%`);
+  const tableNames = [];
+  for (const tableName of await listUserDataTables()) {
+    const rows = await server.dataSource.query(
+      `SELECT FROM "${tableName}" AS stored WHERE stored::text LIKE ANY ($1)`,
+      [patterns],
+    );
+    if (rows.length > 0) {
+      tableNames.push(tableName);
+    }
+  }
+  return tableNames;
+}
+
+it("removes the user's rows from every table in the schema", async () => {
+  const user = await createUserWithRowsInEveryTable();
+  // A table added later fails here until the user above has a row in it.
+  expect(await listTablesThatMention(user)).toEqual(await listUserDataTables());
+
+  await user.api.delete('/account').expect(204);
+
+  expect(await listTablesThatMention(user)).toEqual([]);
+});
+
+it("leaves another user's rows in every table", async () => {
+  const otherUser = await createUserWithRowsInEveryTable();
+  const user = await createUserWithRowsInEveryTable();
+
+  await user.api.delete('/account').expect(204);
+
+  expect(await listTablesThatMention(otherUser)).toEqual(await listUserDataTables());
+});
+
+it("ends the sessions on the user's other devices", async () => {
+  const user = await server.createUser();
+  const otherDevice = server.buildClient(await createSession(server.dependencies, user.id));
+
+  await user.api.delete('/account').expect(204);
+
+  expect((await otherDevice.get('/account')).status).toBe(401);
+});
+
+it('lowers the participant count of a joined challenge', async () => {
+  const [creator, user] = [await server.createUser(), await server.createUser()];
+  const challenge = await createChallenge(creator);
+  await joinChallenge(creator, challenge);
+  await joinChallenge(user, challenge);
+
+  await user.api.delete('/account').expect(204);
+
+  const response = await creator.api.get('/challenges').query({ search: challenge.title });
+  expect(response.body.challenges).toMatchObject([{ participants: 1 }]);
+});
+
+it("leaves participants their habit when the challenge's creator is deleted", async () => {
+  const [creator, participant] = [await server.createUser(), await server.createUser()];
+  const { habit } = (await joinChallenge(participant, await createChallenge(creator))).body;
+
+  await creator.api.delete('/account').expect(204);
+
+  const response = await participant.api.get('/sync');
+  expect(response.body.changes).toEqual([{ collection: 'habits', record: habit }]);
+});
+
+it('gives the address a new, free account at its next sign-in', async () => {
+  const deletedUser = await server.createUser({ plan: 'premium' });
+  await deletedUser.api.delete('/account').expect(204);
+
+  const { user } = await signInWithCode(server, deletedUser.email);
+
+  expect(user.id).not.toBe(deletedUser.id);
+  expect(user.isPremium).toBe(false);
+});
