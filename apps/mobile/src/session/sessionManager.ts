@@ -10,6 +10,7 @@ import { createStore } from 'zustand/vanilla';
 import type { CoreServices } from '../services/coreServices';
 import { createEmitter } from '../store/emitter';
 import { StorageError } from '../store/storageError';
+import { SYNC_NOTICES } from '../store/syncNotices';
 import { getSignedInState, startAccount, type Account } from './account';
 import { DatabasePool } from './databasePool';
 import { startDeviceMonitor, type DeviceMonitor } from './deviceMonitor';
@@ -98,9 +99,16 @@ export class SessionManager {
     // After a failed read, the unread partitions count as unsent.
     await database.loadHistory().catch(() => undefined);
     if (!keepUnsentChanges && hasUnsentChanges()) {
+      const previousNotices = database.values.getValue(SYNC_NOTICES);
       await sync.syncNow();
-      if (hasUnsentChanges() && this.state.getState().account === account) {
+      if (this.state.getState().account !== account) {
+        return { status: 'signedOut' };
+      }
+      if (hasUnsentChanges()) {
         return { status: 'unsentChanges', pendingCount: database.countPendingChanges() };
+      }
+      if (database.values.getValue(SYNC_NOTICES) !== previousNotices) {
+        return { status: 'refusedChanges' };
       }
     }
     // If the server is unreachable, the deleted token expires by itself.

@@ -20,7 +20,9 @@ export type SessionState =
 export type SignOutResult =
   | { status: 'signedOut' }
   /** The session continues, because changes could not be sent. */
-  | { status: 'unsentChanges'; pendingCount: number };
+  | { status: 'unsentChanges'; pendingCount: number }
+  /** The session continues, because the last push left a notice that the user has not seen. */
+  | { status: 'refusedChanges' };
 
 export interface SignOutOptions {
   /** Signs out without sending. Unsent changes stay on the phone for the account's next sign-in. */
