@@ -11,6 +11,11 @@ export function getDateAtOffset(instant: Date, offsetHours: number): LocalDate {
   );
 }
 
+/** Returns the day after the UTC date. */
+export function getLatestPlausibleDate(now: Date): LocalDate {
+  return getDateAtOffset(now, 24);
+}
+
 export function assertPlausibleToday(today: LocalDate, now: Date): void {
   if (Math.abs(countDaysBetween(getDateAtOffset(now, 0), today)) > 1) {
     throw new HttpError('clock_mismatch', `today (${today}) is over a day from the UTC date`);

@@ -25,7 +25,7 @@ export const authRoutes: Routes = {
     state.codesByEmail.set(email, { code, expiresAtMs, failureCount: 0 });
     const mail = {
       to: email,
-      subject: `${code} is your Moonlap sign-in code`,
+      subject: `${code} is your Moonlap code`,
       text: `Your sign-in code is ${code}. It works once and expires in 10 minutes.`,
     };
     state.newestMailByEmail.set(email, mail);

@@ -18,7 +18,7 @@ import { listRecords, writeRow } from '../sync/rows';
 import { requireSession, type RouteContext, type Routes } from './route';
 
 const PAGE_SIZE = 20;
-const CHALLENGE_HABIT_COLOUR = '#22A06B';
+const CHALLENGE_HABIT_COLOUR = '#6C63FF';
 
 const listQuerySchema = z.object({
   search: buildTextSchema({ min: 0, max: 40 }).default(''),

@@ -3,7 +3,7 @@ import { isHabitActive, type LocalDate } from '@moonlap/domain';
 import { applyChange, type ChangeOutcome } from './applyChange';
 import { COLLECTION_NAMES, parseAddress, parseChange } from './parseChange';
 import { isSprintRunning, type PushContext } from './recordRules';
-import { findRow, getEntry } from './rows';
+import { findRow } from './rows';
 
 interface IndexedChange {
   index: number;
@@ -24,18 +24,9 @@ function getActivationTimeMs(change: Change, today: LocalDate): number {
   return 0;
 }
 
-/** Keeps the latest change of each row. Parents go first, and endings go before creations. */
+/** Parents go first, and endings go before creations. */
 function orderChanges(changes: readonly IndexedChange[], today: LocalDate): IndexedChange[] {
-  const latestByAddress = new Map<string, IndexedChange>();
-  for (const candidate of changes) {
-    const { id, updatedAt } = getEntry(candidate.change);
-    const address = `${candidate.change.collection}/${id}`;
-    const latest = latestByAddress.get(address);
-    if (!latest || updatedAt > getEntry(latest.change).updatedAt) {
-      latestByAddress.set(address, candidate);
-    }
-  }
-  return [...latestByAddress.values()].sort(
+  return [...changes].sort(
     ({ change: first }, { change: second }) =>
       COLLECTION_NAMES.indexOf(first.collection) - COLLECTION_NAMES.indexOf(second.collection) ||
       getActivationTimeMs(first, today) - getActivationTimeMs(second, today),
@@ -46,9 +37,8 @@ function orderChanges(changes: readonly IndexedChange[], today: LocalDate): Inde
 export function pushChanges(context: PushContext, inputs: readonly unknown[]): ChangeResult[] {
   const changes = inputs.map(parseChange);
   const validChanges = changes.flatMap((change, index) => (change ? [{ index, change }] : []));
-  // A valid change stays stale when a later one in the batch names the same row.
   const outcomes = changes.map<ChangeOutcome>((change) =>
-    change ? { outcome: 'stale' } : { outcome: 'rejected', code: 'invalid_change' },
+    change ? null : { outcome: 'rejected', code: 'invalid_change' },
   );
   for (const { index, change } of orderChanges(validChanges, context.today)) {
     outcomes[index] = applyChange(context, change, inputs[index]);

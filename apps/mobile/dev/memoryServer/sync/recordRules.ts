@@ -9,7 +9,7 @@ import {
   type PlanContext,
 } from '@moonlap/domain';
 import { isPremium, wasPremiumAt, wasPremiumSince } from '../accounts';
-import { getDateAtOffset } from '../serverDates';
+import { getDateAtOffset, getLatestPlausibleDate } from '../serverDates';
 import type { Account } from '../state';
 import { findRecord, listRecords } from './rows';
 
@@ -40,10 +40,14 @@ function listHabitsForLimit(account: Account): Habit[] {
   return listRecords(account, 'habits').map((habit) => removeUnverifiedChallengeId(account, habit));
 }
 
-function isReadOnly(context: PushContext, habitId: string, editedAt: string): boolean {
+function wasReadOnly(context: PushContext, habitId: string, editedAt: string): boolean {
+  const editDate = getDateAtOffset(new Date(editedAt), EARLIEST_OFFSET_HOURS);
+  const plan = { ...getPlan(context), today: editDate };
+  const habits = listHabitsForLimit(context.account).filter((habit) =>
+    isHabitActive(habit, context.today),
+  );
   return (
-    !wasPremiumSince(context.account, editedAt) &&
-    getReadOnlyHabitIds(listHabitsForLimit(context.account), getPlan(context)).has(habitId)
+    !wasPremiumSince(context.account, editedAt) && getReadOnlyHabitIds(habits, plan).has(habitId)
   );
 }
 
@@ -58,16 +62,23 @@ function restoreImmutableFields(habit: Habit, stored: Habit): Habit {
   return { ...restoredHabit, ...schedule };
 }
 
+function clampImportedThroughDate({ now, today }: PushContext, habit: Habit): Habit {
+  const isFuture = (habit.importedThroughDate ?? today) > getLatestPlausibleDate(now);
+  return isFuture ? { ...habit, importedThroughDate: today } : habit;
+}
+
 function applyHabitRules(context: PushContext, sent: Habit): RuleResult {
   const { account, today } = context;
   const stored = findRecord(account, 'habits', sent.id);
-  const habit = stored ? restoreImmutableFields(sent, stored) : sent;
+  const habit = stored
+    ? restoreImmutableFields(sent, stored)
+    : clampImportedThroughDate(context, sent);
   const accepted: RuleResult = { change: { collection: 'habits', record: habit } };
   if (!isHabitActive(habit, today)) {
     return accepted;
   }
   if (stored && isHabitActive(stored, today)) {
-    return isReadOnly(context, habit.id, habit.updatedAt) ? { code: 'habit_read_only' } : accepted;
+    return wasReadOnly(context, habit.id, habit.updatedAt) ? { code: 'habit_read_only' } : accepted;
   }
   const wasPremium =
     wasPremiumAt(account, habit.updatedAt) || (!stored && wasPremiumAt(account, habit.createdAt));
@@ -91,7 +102,7 @@ function applyCheckInRules(context: PushContext, checkIn: CheckIn): RuleResult {
     return { change: { collection: 'checkIns', record: checkIn } };
   }
   const latestDate = getDateAtOffset(new Date(createdAt), LATEST_OFFSET_HOURS);
-  if (date > latestDate || date > getDateAtOffset(now, 24)) {
+  if (date > latestDate || date > getLatestPlausibleDate(now)) {
     return { code: 'future_date' };
   }
   const earliestDate = getDateAtOffset(new Date(createdAt), EARLIEST_OFFSET_HOURS);
@@ -102,7 +113,7 @@ function applyCheckInRules(context: PushContext, checkIn: CheckIn): RuleResult {
   if (ageInDays > MAX_BACKDATING_DAYS) {
     return { code: 'backdating_too_old' };
   }
-  if (isReadOnly(context, habitId, createdAt)) {
+  if (wasReadOnly(context, habitId, createdAt)) {
     return { code: 'habit_read_only' };
   }
   const backdated = checkIn.backdated || ageInDays > 0;
