@@ -8,6 +8,7 @@ export * from './editing';
 export * from './ordering';
 export { getEarliestPauseDate, mergePauses } from './pauses';
 export * from './planLimits';
+export * from './renewal';
 export { getHabitStartDate, listSchedules, type HabitTimeline, type Recurrence } from './schedules';
 export * from './startDate';
 export * from './streaks';
