@@ -30,3 +30,7 @@ export const foodScanSchema = z
       .meta({ description: 'Parts of the text that name no known food.' }),
   })
   .meta({ id: 'FoodScan' });
+
+export type FoodCandidate = z.infer<typeof foodCandidateSchema>;
+export type FoodItem = z.infer<typeof foodItemSchema>;
+export type FoodScan = z.infer<typeof foodScanSchema>;

@@ -1,0 +1,7 @@
+export class PhotoTooLargeError extends Error {
+  override name = 'PhotoTooLargeError';
+}
+
+export class ScannerBusyError extends Error {
+  override name = 'ScannerBusyError';
+}

@@ -1,0 +1,51 @@
+import type { FoodItem } from '../../../validators/food.validator.js';
+import type { Food } from '../food.js';
+import { buildFoodCandidate, MAX_ALTERNATIVE_COUNT } from '../foodCandidate.js';
+import { findPortion, isCountUnit, measureAmount, type Amount } from '../portions.js';
+import { ABBREVIATED_UNITS } from '../units.js';
+import type { Mention } from './clauseResolver.js';
+
+/** "Eggs" without a number. */
+const IMPLIED_PLURAL_QUANTITY = 2;
+/** Each slice or cup of these gets its own topping: "2 slices of toast with butter". */
+const PER_ITEM_TOPPING_CATEGORIES = new Set(['bread', 'drinks']);
+const TOPPING_CATEGORIES = new Set(['condiments', 'dairy', 'fruit', 'meat', 'nuts', 'vegetables']);
+
+function getToppingAmount(food: Food, host: Mention): Amount | undefined {
+  const isInDrink = host.food.category === 'drinks';
+  const portion = findPortion(food, isInDrink ? ['splash'] : ['topping']);
+  const { quantity = 1, unit = '' } = host.amount;
+  const isPerItem =
+    PER_ITEM_TOPPING_CATEGORIES.has(host.food.category) && !ABBREVIATED_UNITS.has(unit);
+  return portion && { quantity: isPerItem ? quantity : 1, unit: portion.unit };
+}
+
+/** Fills in an amount that was not typed. `host` is the food that this one came "with". */
+function inferAmount(mention: Mention, host?: Mention): Amount {
+  const { food, amount, isPlural } = mention;
+  if (amount.quantity !== undefined || amount.unit !== undefined) return amount;
+  const toppingAmount = host && getToppingAmount(food, host);
+  if (toppingAmount) return { ...toppingAmount, size: amount.size };
+  const isCounted = isPlural && isCountUnit(food.portions[0].unit);
+  return isCounted ? { ...amount, quantity: IMPLIED_PLURAL_QUANTITY } : amount;
+}
+
+function buildItem(mention: Mention, host?: Mention): FoodItem {
+  const amount = inferAmount(mention, host);
+  const measuredAmount = measureAmount(mention.food, amount);
+  const alternatives = mention.alternatives.slice(0, MAX_ALTERNATIVE_COUNT).map((food) => {
+    const alternativeAmount = inferAmount({ ...mention, food }, host);
+    return buildFoodCandidate(food, measureAmount(food, alternativeAmount));
+  });
+  return { ...buildFoodCandidate(mention.food, measuredAmount), alternatives };
+}
+
+export function buildFoodItems(mentions: Mention[]): FoodItem[] {
+  let host: Mention | undefined;
+  return mentions.map((mention, index) => {
+    // The host stays for a list of toppings: "porridge with milk, banana and honey".
+    if (mention.connector === 'with') host = mentions[index - 1];
+    else if (!TOPPING_CATEGORIES.has(mention.food.category)) host = undefined;
+    return buildItem(mention, host);
+  });
+}

@@ -1,0 +1,64 @@
+import type { FoodScan } from '../../../validators/food.validator.js';
+import type { Catalogue } from '../catalogue/catalogue.js';
+import type { UsdaTable } from '../catalogue/usdaTable.js';
+import { resolveClause, type ResolverSources } from './clauseResolver.js';
+import { splitIntoClauses } from './clauses.js';
+import { loadDictionary } from './dictionary.js';
+import { composeDishes } from './dishComposer.js';
+import { buildFoodItems } from './foodItems.js';
+import { classifyTokens, type Lexeme } from './lexer.js';
+import { SpellingCorrector } from './spellingCorrector.js';
+import { singulariseWord, splitIntoWords, tokenise } from './tokeniser.js';
+import { UsdaSearch } from './usdaSearch.js';
+import { loadVocabulary } from './vocabulary.js';
+
+function buildSpellingCorrector(sources: ResolverSources): SpellingCorrector {
+  const { catalogue, vocabulary, dictionary, usdaSearch } = sources;
+  const foodWords = catalogue.entries.flatMap(({ name, aliases }) =>
+    [name, ...aliases].flatMap(splitIntoWords),
+  );
+  const isRealWord = (text: string): boolean => {
+    const word = singulariseWord(text);
+    return (
+      dictionary.allWords.has(text) ||
+      vocabulary.meanings.has(text) ||
+      catalogue.findFood([word]) !== undefined ||
+      usdaSearch.hasWord(word)
+    );
+  };
+  const otherWords = [...vocabulary.meanings]
+    .filter(([word, { kind }]) => kind !== 'number' && word.length > 4)
+    .map(([word]) => word);
+  return new SpellingCorrector([...foodWords, ...otherWords], isRealWord);
+}
+
+function getTypedText(typedText: string, lexemes: Lexeme[]): string {
+  return typedText.slice(lexemes[0]?.tokens[0]?.start, lexemes.at(-1)?.tokens.at(-1)?.end);
+}
+
+/** Returns the function that turns a typed meal into items. */
+export async function loadTextScanner(
+  catalogue: Catalogue,
+  usdaTable: UsdaTable,
+): Promise<(typedText: string) => FoodScan> {
+  const sources = {
+    catalogue,
+    vocabulary: await loadVocabulary(),
+    dictionary: await loadDictionary(),
+    usdaSearch: await UsdaSearch.build(usdaTable),
+  };
+  const spellingCorrector = buildSpellingCorrector(sources);
+
+  return (typedText) => {
+    const tokens = tokenise(typedText).map((token) => spellingCorrector.correctToken(token));
+    const clauses = splitIntoClauses(classifyTokens(tokens, catalogue, sources.vocabulary));
+    const resolvedClauses = clauses.map((clause) => resolveClause(clause, sources));
+    const mentions = resolvedClauses.flatMap((clause) => clause.mentions);
+    return {
+      items: buildFoodItems(composeDishes(mentions, sources)),
+      unrecognised: resolvedClauses
+        .flatMap((clause) => clause.unrecognisedRuns)
+        .map((lexemes) => getTypedText(typedText, lexemes)),
+    };
+  };
+}
