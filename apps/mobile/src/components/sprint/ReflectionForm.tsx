@@ -1,0 +1,61 @@
+import type { Sprint } from '@moonlap/api-client';
+import { countMissingAnswers, REFLECTION_QUESTIONS } from '@moonlap/domain';
+import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import { isAnswerTooLong, useReflectionDraft } from '../../hooks/sprint/useReflectionDraft';
+import { useSprintEnding } from '../../hooks/sprint/useSprintEnding';
+import { useSprintFormatter } from '../../hooks/sprint/useSprintFormatter';
+import { useSprintPdfExport } from '../../hooks/sprint/useSprintPdfExport';
+import { useSprintResults } from '../../hooks/sprint/useSprintResults';
+import { useDraftGuard } from '../../hooks/ui/useDraftGuard';
+import { Button, FormScreen, Skeleton, StackHeader } from '../common';
+import { AnswerFields } from './AnswerFields';
+import { ButtonPair } from './ButtonPair';
+import { FactsCard } from './FactsCard';
+import { SprintNotes } from './SprintNotes';
+
+export function ReflectionForm({ sprint }: { sprint: Sprint }): ReactElement {
+  const { formatStatus } = useSprintFormatter();
+  const results = useSprintResults(sprint);
+  const draft = useReflectionDraft(sprint.id);
+  const { finishSprint } = useSprintEnding(sprint);
+  const { exportPdf, isExporting } = useSprintPdfExport();
+  const hasUnsavedText = REFLECTION_QUESTIONS.some(({ key }) =>
+    isAnswerTooLong(draft.answers[key]),
+  );
+  useDraftGuard(hasUnsavedText);
+
+  function saveBefore(action: () => void): () => void {
+    return () => {
+      Keyboard.dismiss();
+      draft.saveAnswers();
+      action();
+    };
+  }
+
+  const footer = (
+    <ButtonPair>
+      <Button
+        title="Export PDF"
+        icon="share-outline"
+        variant="secondary"
+        isLoading={isExporting}
+        isDisabled={!results}
+        onPress={saveBefore(() => results && exportPdf(results))}
+      />
+      <Button
+        title="Finish"
+        isDisabled={hasUnsavedText || countMissingAnswers(draft.answers) > 0}
+        onPress={saveBefore(finishSprint)}
+      />
+    </ButtonPair>
+  );
+
+  return (
+    <FormScreen header={<StackHeader title={formatStatus(sprint)} />} footer={footer}>
+      {results ? <FactsCard {...results} /> : <Skeleton height={120} />}
+      <SprintNotes sprint={sprint} />
+      <AnswerFields draft={draft} />
+    </FormScreen>
+  );
+}

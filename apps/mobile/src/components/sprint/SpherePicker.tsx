@@ -1,0 +1,72 @@
+import type { Sphere } from '@moonlap/api-client';
+import { SPHERE_NAMES, type SphereEnergy } from '@moonlap/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSprintFormatter } from '../../hooks/sprint/useSprintFormatter';
+import { useIsCompact } from '../../hooks/ui/useIsCompact';
+import { applyOpacity, createThemedStyles, RADIUS, SPACING, SPHERE_COLOURS } from '../../theme';
+import { AppText, Touchable } from '../common';
+import { SphereDot } from './SphereDot';
+
+interface SpherePickerProps {
+  energies: readonly SphereEnergy[];
+  value: Sphere;
+  onChange(sphere: Sphere): void;
+}
+
+export function SpherePicker({ energies, value, onChange }: SpherePickerProps): ReactElement {
+  const styles = useStyles();
+  const { formatDuration } = useSprintFormatter();
+
+  return (
+    <View role="radiogroup" style={[styles.row, useIsCompact() && styles.stacked]}>
+      {energies.map(({ sphere, remainingMinutes }) => {
+        const isSelected = sphere === value;
+        const detail =
+          remainingMinutes === 0 ? 'Plan met' : `${formatDuration(remainingMinutes)} left`;
+        const selectedStyle = {
+          borderColor: SPHERE_COLOURS[sphere],
+          backgroundColor: applyOpacity(SPHERE_COLOURS[sphere], 0.12),
+        };
+        return (
+          <Touchable
+            key={sphere}
+            role="radio"
+            aria-checked={isSelected}
+            accessibilityLabel={`${SPHERE_NAMES[sphere]}, ${detail}`}
+            onPress={() => onChange(sphere)}
+            style={[styles.option, isSelected && selectedStyle]}
+          >
+            <SphereDot sphere={sphere} />
+            <AppText weight="bold" style={styles.name}>
+              {SPHERE_NAMES[sphere]}
+            </AppText>
+            <AppText
+              variant="caption"
+              align="center"
+              colour={isSelected ? 'text' : 'textSecondary'}
+            >
+              {detail}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colours) => ({
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  stacked: { flexDirection: 'column' },
+  option: {
+    flexGrow: 1,
+    flexShrink: 1,
+    width: '100%',
+    alignItems: 'center',
+    paddingVertical: SPACING.md + 2,
+    borderRadius: RADIUS.card,
+    borderWidth: 1.5,
+    borderColor: colours.border,
+  },
+  name: { marginTop: SPACING.xs + 2, fontSize: 14 },
+}));

@@ -1,0 +1,101 @@
+import type { Sprint } from '@moonlap/api-client';
+import { getCurrentSprint, getLocalDate, getPreviousSprint } from '@moonlap/domain';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useRecord } from '../../hooks/data/useRecord';
+import { useRecords } from '../../hooks/data/useRecords';
+import { useSprintEnergy } from '../../hooks/sprint/useSprintEnergy';
+import { useSprintFormatter } from '../../hooks/sprint/useSprintFormatter';
+import { useSprintPdfExport } from '../../hooks/sprint/useSprintPdfExport';
+import { useSprintResults } from '../../hooks/sprint/useSprintResults';
+import { createThemedStyles, SPACING, useTheme } from '../../theme';
+import { AppText, Button, FormScreen, Skeleton, StackHeader } from '../common';
+import { AnswersCard } from './AnswersCard';
+import { ButtonPair } from './ButtonPair';
+import { ComparisonCard } from './ComparisonCard';
+import { EnergyCard } from './EnergyCard';
+import { EnergyLogList } from './EnergyLogList';
+import { FactRow } from './FactRow';
+import { HabitResultsCard } from './HabitResultsCard';
+import { OutcomeCard } from './OutcomeCard';
+import { SprintNotes } from './SprintNotes';
+
+/** Everything about a sprint that has ended. */
+export function SprintSummary({ sprint }: { sprint: Sprint }): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { colours } = useTheme();
+  const { formatCycleDates, formatDate } = useSprintFormatter();
+  const sprints = useRecords('sprints');
+  const previousSprint = getPreviousSprint(sprints, sprint);
+  const results = useSprintResults(sprint);
+  const { logs } = useSprintEnergy(sprint);
+  const lastExport = useRecord('reflectionExports', sprint.id);
+  const { exportPdf, isExporting } = useSprintPdfExport();
+
+  const footer = (
+    <ButtonPair>
+      <Button
+        title="Export PDF"
+        icon="share-outline"
+        variant="secondary"
+        isLoading={isExporting}
+        isDisabled={!results}
+        onPress={() => results && exportPdf(results)}
+      />
+      {!getCurrentSprint(sprints) && (
+        <Button title="Next sprint" onPress={() => navigation.navigate('SprintSetup')} />
+      )}
+    </ButtonPair>
+  );
+
+  return (
+    <FormScreen header={<StackHeader title={formatCycleDates(sprint)} />} footer={footer}>
+      <OutcomeCard sprint={sprint} />
+      {results ? (
+        <>
+          <EnergyCard energies={results.report.energies}>
+            {results.facts.length > 0 && (
+              <View style={styles.facts}>
+                {results.facts.map((fact) => (
+                  <FactRow
+                    key={fact.kind}
+                    fact={fact}
+                    iconColour={colours.primary}
+                    textColour="text"
+                  />
+                ))}
+              </View>
+            )}
+          </EnergyCard>
+          {previousSprint && (
+            <ComparisonCard report={results.report} previousSprint={previousSprint} />
+          )}
+          <HabitResultsCard report={results.report} />
+        </>
+      ) : (
+        <Skeleton height={320} />
+      )}
+      <AnswersCard sprintId={sprint.id} />
+      <SprintNotes sprint={sprint} />
+      {results && <EnergyLogList logs={logs} />}
+      {lastExport && (
+        <AppText variant="caption" colour="textSecondary" align="center">
+          PDF last made on{' '}
+          {formatDate(getLocalDate(new Date(lastExport.pdfCreatedAt)), 'dayMonthYear')}
+        </AppText>
+      )}
+    </FormScreen>
+  );
+}
+
+const useStyles = createThemedStyles((colours) => ({
+  facts: {
+    gap: SPACING.sm,
+    marginTop: SPACING.xs,
+    paddingTop: SPACING.lg - 2,
+    borderTopWidth: 1,
+    borderTopColor: colours.border,
+  },
+}));

@@ -1,0 +1,10 @@
+import { useMemo } from 'react';
+import { useToday } from '../data/useToday';
+import { useFormatter } from '../useFormatter';
+import { createSprintFormatter, type SprintFormatter } from './sprintFormatter';
+
+export function useSprintFormatter(): SprintFormatter {
+  const formatter = useFormatter();
+  const today = useToday();
+  return useMemo(() => createSprintFormatter(formatter, today), [formatter, today]);
+}
