@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { PurchaseState } from '../../hooks/paywall/usePurchase';
+import type { Plan } from '../../services/billing/billing';
+import { SPACING } from '../../theme';
+import { AppText, Button } from '../common';
+import { PlanCard } from './PlanCard';
+import { PurchaseProblem } from './PurchaseProblem';
+
+export function PurchaseForm({
+  plans,
+  purchase,
+}: {
+  plans: Plan[];
+  purchase: PurchaseState;
+}): ReactElement {
+  const [selectedId, setSelectedId] = useState<string>();
+  const selectedPlan = plans.find(({ id }) => id === selectedId) ?? plans[0];
+  const monthlyPrice = plans.find(({ period }) => period === 'month')?.price;
+  const { pendingType, problem, buyPlan, restorePurchase } = purchase;
+
+  return (
+    <>
+      <View role="radiogroup" accessibilityLabel="Plan" style={styles.plans}>
+        {plans.map((plan) => (
+          <PlanCard
+            key={plan.id}
+            plan={plan}
+            monthlyPrice={monthlyPrice}
+            isSelected={plan === selectedPlan}
+            onSelect={() => setSelectedId(plan.id)}
+          />
+        ))}
+      </View>
+      <PurchaseProblem problem={problem} />
+      {selectedPlan && (
+        <View style={styles.purchase}>
+          <Button
+            title="Get Premium"
+            isLoading={pendingType === 'buy'}
+            isDisabled={pendingType === 'restore'}
+            onPress={() => buyPlan(selectedPlan.id)}
+          />
+          <AppText variant="caption" colour="textSecondary" align="center">
+            Renews at {selectedPlan.priceText} a {selectedPlan.period} until you cancel in your app
+            store, at least a day before it renews.
+          </AppText>
+        </View>
+      )}
+      <Button
+        title="Restore purchase"
+        variant="text"
+        size="small"
+        isLoading={pendingType === 'restore'}
+        isDisabled={pendingType === 'buy'}
+        onPress={restorePurchase}
+        style={styles.restore}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  plans: { flexDirection: 'row', gap: SPACING.md },
+  purchase: { gap: SPACING.sm + 2 },
+  restore: { marginVertical: -SPACING.md },
+});
