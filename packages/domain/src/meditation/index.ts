@@ -1,1 +1,3 @@
-export {};
+export * from './breathing';
+export * from './meditationSounds';
+export * from './meditationTimer';
