@@ -1,0 +1,157 @@
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { FadeOut, useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOverlayStore } from '../../hooks/ui/overlayStore';
+import { useHardwareBack } from '../../hooks/ui/useHardwareBack';
+import { DISCARD_DRAFT_DIALOG, useOverlays } from '../../hooks/ui/useOverlays';
+import { createThemedStyles, RADIUS, SPACING, ThemeContext, useTheme } from '../../theme';
+import { AppText } from './AppText';
+
+export const IsInSheetContext = createContext(false);
+const SetHasDraftContext = createContext<(hasDraft: boolean) => void>(() => undefined);
+
+/** Called by a form inside a sheet: while `hasDraft` is true, dismissing the sheet asks first. */
+export function useSheetDraftGuard(hasDraft: boolean): void {
+  const setHasDraft = useContext(SetHasDraftContext);
+  useEffect(() => setHasDraft(hasDraft), [hasDraft, setHasDraft]);
+}
+
+interface SheetProps {
+  title: string;
+  isTitleHidden?: boolean;
+  onClose(): void;
+  /** Turn off for content that takes vertical drags itself, such as a picker wheel. */
+  isContentDraggable?: boolean;
+  /** Renders in a portal one commit later, so a text field's state must live inside the children. */
+  children: ReactNode;
+}
+
+/** A bottom sheet that is open for as long as it is mounted. */
+export function Sheet(props: SheetProps): ReactElement {
+  const theme = useTheme();
+  const store = useOverlayStore();
+
+  useEffect(() => {
+    store.setState(({ openSheetCount }) => ({ openSheetCount: openSheetCount + 1 }));
+    return () => store.setState(({ openSheetCount }) => ({ openSheetCount: openSheetCount - 1 }));
+  }, [store]);
+
+  return (
+    <Portal>
+      <ThemeContext value={theme}>
+        <SheetLayer {...props} />
+      </ThemeContext>
+    </Portal>
+  );
+}
+
+function Backdrop({ animatedIndex }: BottomSheetBackdropProps): ReactElement {
+  // animatedIndex runs from -1 when the sheet is closed to 0 when it is open.
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: Math.min(1, animatedIndex.get() + 1) }));
+  return <Animated.View style={[StyleSheet.absoluteFill, useStyles().backdrop, fadeStyle]} />;
+}
+
+function SheetLayer({
+  title,
+  isTitleHidden,
+  onClose,
+  isContentDraggable = true,
+  children,
+}: SheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const { showDialog } = useOverlays();
+  const [hasDraft, setHasDraft] = useState(false);
+
+  async function requestClose(): Promise<void> {
+    if (!hasDraft || (await showDialog(DISCARD_DRAFT_DIALOG))) {
+      onClose();
+    }
+  }
+  useHardwareBack(requestClose);
+
+  return (
+    <Animated.View
+      aria-modal
+      exiting={FadeOut.duration(150)}
+      onAccessibilityEscape={requestClose}
+      style={StyleSheet.absoluteFill}
+    >
+      <Pressable
+        role="button"
+        accessibilityLabel={`Close ${title}`}
+        onPress={requestClose}
+        style={StyleSheet.absoluteFill}
+      />
+      <BottomSheet
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        backdropComponent={Backdrop}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        enablePanDownToClose={!hasDraft}
+        enableContentPanningGesture={isContentDraggable}
+        keyboardBlurBehavior="restore"
+        maxDynamicContentSize={height - insets.top - SPACING.sm}
+        topInset={insets.top}
+        onClose={onClose}
+      >
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ ...styles.content, paddingBottom: insets.bottom + SPACING.lg }}
+        >
+          {!isTitleHidden && (
+            <AppText role="heading" variant="subtitle">
+              {title}
+            </AppText>
+          )}
+          <IsInSheetContext value>
+            <SetHasDraftContext value={setHasDraft}>{children}</SetHasDraftContext>
+          </IsInSheetContext>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </Animated.View>
+  );
+}
+
+// The library's own background and handle add unlabelled stops for screen readers.
+function SheetBackground(): ReactElement {
+  return <View style={[StyleSheet.absoluteFill, useStyles().background]} />;
+}
+
+function SheetHandle(): ReactElement {
+  return <View style={useStyles().handle} />;
+}
+
+const useStyles = createThemedStyles((colours) => ({
+  backdrop: { backgroundColor: colours.backdrop, pointerEvents: 'none' },
+  background: {
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colours.surface,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 5,
+    marginVertical: SPACING.md - 2,
+    borderRadius: RADIUS.round,
+    backgroundColor: colours.border,
+  },
+  content: { gap: SPACING.lg - 2, paddingTop: SPACING.xs, paddingHorizontal: SPACING.xl },
+}));

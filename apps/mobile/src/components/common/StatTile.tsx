@@ -1,0 +1,46 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsCompact } from '../../hooks/ui/useIsCompact';
+import { SPACING } from '../../theme';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { Skeleton } from './Skeleton';
+
+interface StatTileProps {
+  icon: IconName;
+  iconColour: string;
+  label: string;
+  /** Undefined while it loads. */
+  value: string | undefined;
+}
+
+export function StatTile({ icon, iconColour, label, value }: StatTileProps): ReactElement {
+  return (
+    <Card accessible accessibilityLabel={`${label}, ${value ?? 'loading'}`} style={styles.tile}>
+      <Icon name={icon} size={18} colour={iconColour} />
+      <View style={styles.value}>
+        {value === undefined ? (
+          <Skeleton height={22} width={44} radius={6} />
+        ) : (
+          <AppText variant="subtitle">{value}</AppText>
+        )}
+      </View>
+      <AppText variant="caption" colour="textSecondary">
+        {label}
+      </AppText>
+    </Card>
+  );
+}
+
+/** Lays tiles out side by side at equal widths, or stacked when the text is large. */
+export function TileRow({ children }: PropsWithChildren): ReactElement {
+  return <View style={[styles.row, useIsCompact() && styles.stacked]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  stacked: { flexDirection: 'column' },
+  tile: { flexGrow: 1, flexShrink: 1, width: '100%', gap: 0, padding: SPACING.md + 1 },
+  value: { minHeight: 28, justifyContent: 'center', marginTop: SPACING.xs },
+});

@@ -1,0 +1,5 @@
+export * from './colourUtils';
+export * from './palettes';
+export * from './theme';
+export * from './tokens';
+export * from './typography';
