@@ -1,0 +1,5 @@
+module.exports = {
+  ...require('../appIdentity.json'),
+  platforms: ['ios', 'android', 'web'],
+  userInterfaceStyle: 'automatic',
+};

@@ -1,0 +1,3 @@
+export function AccountActions(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PasskeyOfferHost(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PasskeysRow(): null {
+  return null;
+}

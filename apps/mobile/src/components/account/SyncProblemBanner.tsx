@@ -1,0 +1,3 @@
+export function SyncProblemBanner(): null {
+  return null;
+}

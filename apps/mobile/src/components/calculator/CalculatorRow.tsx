@@ -1,0 +1,3 @@
+export function CalculatorRow(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FeedbackQueueHost(): null {
+  return null;
+}

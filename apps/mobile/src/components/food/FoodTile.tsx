@@ -1,0 +1,3 @@
+export function FoodTile(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MeditationTile(): null {
+  return null;
+}

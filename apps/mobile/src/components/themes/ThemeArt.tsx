@@ -1,0 +1,3 @@
+export function ThemeArt(): null {
+  return null;
+}

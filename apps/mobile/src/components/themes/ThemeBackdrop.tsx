@@ -1,0 +1,3 @@
+export function ThemeBackdrop(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WeightCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StorageErrorScreen(): null {
+  return null;
+}
