@@ -1,0 +1,35 @@
+const TRANSFORMED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@gorhom',
+  '@sentry',
+  'gifted-charts-core',
+  'react-error-boundary',
+  'standard-navigation',
+];
+
+function buildProject(platform, directories) {
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    roots: ['<rootDir>/test'],
+    testMatch: directories.map((directory) => `<rootDir>/test/${directory}/**/*.test.{ts,tsx}`),
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpJest.ts'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    // Timeouts then count simulated time, so a slow machine cannot fail a test.
+    fakeTimers: { enableGlobally: true },
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    buildProject('ios', ['acceptance', 'screens']),
+    buildProject('android', ['acceptance']),
+  ],
+};
