@@ -1,12 +1,17 @@
 import { TextInput } from 'react-native';
 import type { AppServices } from '../src/services/appServices';
 import { getSessionManager } from '../src/session/getSessionManager';
+import { createDeviceAudioOutput } from '../src/services/audio/deviceAudioOutput';
+import { deviceKeepAwake } from '../src/services/keepAwake/deviceKeepAwake';
 import { readBrowserSettings, updateBrowserSettings } from './browserSettings';
+import { browserAppearance } from './standIns/browserAppearance';
 import { createBrowserCoreServices } from './standIns/browserCoreServices';
 import { browserDateTimePicker } from './standIns/browserDateTimePicker';
 import { browserDocuments } from './standIns/browserDocuments';
 import { browserLocale } from './standIns/browserLocale';
 import { createBrowserNotifier } from './standIns/browserNotifier';
+import { browserPasskeys } from './standIns/browserPasskeys';
+import { FakeBilling } from './standIns/fakeBilling';
 
 function prepareBrowser(): void {
   // The bottom sheet's text input calls a method that react-native-web has under its older name.
@@ -17,8 +22,13 @@ function prepareBrowser(): void {
 
 export function createBrowserServices(apiUrl: string): AppServices {
   prepareBrowser();
+  const { notificationPermission, session } = readBrowserSettings();
+  const coreServices = createBrowserCoreServices(apiUrl);
   const services: AppServices = {
-    ...createBrowserCoreServices(apiUrl),
+    ...coreServices,
+    appearance: browserAppearance,
+    audio: createDeviceAudioOutput(),
+    billing: new FakeBilling(coreServices.clock, coreServices.keyValueStorage),
     crashReporter: { reportError: (error) => console.error(error) },
     dateTimePicker: browserDateTimePicker,
     documents: browserDocuments,
@@ -27,12 +37,13 @@ export function createBrowserServices(apiUrl: string): AppServices {
       playImpact: () => undefined,
       playSuccess: () => undefined,
     },
+    keepAwake: deviceKeepAwake,
     locale: browserLocale,
-    notifier: createBrowserNotifier(),
+    notifier: createBrowserNotifier({ permission: notificationPermission }),
+    passkeys: browserPasskeys,
     systemSettings: { openSettings: async () => window.alert('A phone would open its settings.') },
   };
 
-  const { session } = readBrowserSettings();
   if (session) {
     updateBrowserSettings({ session: undefined });
     void getSessionManager(services).startSession(session);

@@ -1,4 +1,5 @@
 import type { Session } from '@moonlap/api-client';
+import type { NotificationPermission } from '../src/services/notifier/notifier';
 
 export const BROWSER_SETTINGS_KEY = 'moonlap-dev-settings';
 
@@ -7,6 +8,7 @@ export interface BrowserSettings {
   apiUrl?: string;
   clockOffsetMs?: number;
   isMenuHidden?: boolean;
+  notificationPermission?: NotificationPermission;
   /** Started once, at the next launch, in place of signing in. */
   session?: Session;
 }

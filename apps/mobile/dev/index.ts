@@ -24,10 +24,8 @@ function createServices(): AppServices {
     }: typeof import('./browserServices') = require('./browserServices');
     return createBrowserServices(getApiUrl());
   }
-  const {
-    createDeviceServices,
-  }: typeof import('../src/services/deviceServices') = require('../src/services/deviceServices');
-  return createDeviceServices({ apiUrl: getApiUrl() });
+  const { createPhoneServices }: typeof import('./phoneServices') = require('./phoneServices');
+  return createPhoneServices(getApiUrl());
 }
 /* eslint-enable @typescript-eslint/no-require-imports */
 

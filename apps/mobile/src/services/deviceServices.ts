@@ -4,14 +4,19 @@ import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
 import { deviceAppLifecycle } from './appLifecycle/deviceAppLifecycle';
 import type { AppServices } from './appServices';
+import { deviceAppearance } from './appearance/deviceAppearance';
+import { createDeviceAudioOutput } from './audio/deviceAudioOutput';
+import { unconnectedBilling } from './billing/unconnectedBilling';
 import { deviceClock } from './clock/clock';
 import { deviceConnectivity } from './connectivity/deviceConnectivity';
 import { createSentryCrashReporter } from './crashReporter/sentryCrashReporter';
 import { deviceDateTimePicker } from './dateTimePicker/deviceDateTimePicker';
 import { deviceDocuments } from './documents/deviceDocuments';
 import { deviceHaptics } from './haptics/deviceHaptics';
+import { deviceKeepAwake } from './keepAwake/deviceKeepAwake';
 import { deviceLocale } from './locale/deviceLocale';
 import { createNotifeeNotifier } from './notifier/notifeeNotifier';
+import { devicePasskeys } from './passkeys/devicePasskeys';
 import { deviceTokenStorage } from './tokenStorage/deviceTokenStorage';
 
 export interface DeviceConfig {
@@ -22,6 +27,9 @@ export interface DeviceConfig {
 export function createDeviceServices({ apiUrl, sentryDsn }: DeviceConfig): AppServices {
   return {
     appLifecycle: deviceAppLifecycle,
+    appearance: deviceAppearance,
+    audio: createDeviceAudioOutput(),
+    billing: unconnectedBilling,
     clock: deviceClock,
     connectivity: deviceConnectivity,
     crashReporter: createSentryCrashReporter(sentryDsn),
@@ -30,9 +38,11 @@ export function createDeviceServices({ apiUrl, sentryDsn }: DeviceConfig): AppSe
     generateUuid: randomUUID,
     haptics: deviceHaptics,
     httpClient: createHttpClient({ baseURL: apiUrl }),
+    keepAwake: deviceKeepAwake,
     keyValueStorage: AsyncStorage,
     locale: deviceLocale,
     notifier: createNotifeeNotifier(),
+    passkeys: devicePasskeys,
     systemSettings: { openSettings },
     tokenStorage: deviceTokenStorage,
   };
