@@ -1,6 +1,8 @@
+const path = require('node:path');
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 
+const DATA_LAYERS = ['store', 'sync', 'session', 'reminders'];
 const DEV_AND_TEST_IMPORTS = {
   regex: '^(\\.\\.?/)+(dev|test|e2e)(/|$)',
   message: 'Production code must not import dev/, test/ or e2e/.',
@@ -15,10 +17,13 @@ function restrictImports(files, ...patterns) {
   };
 }
 
-function buildLayerPattern(...layers) {
+/** Forbids a layer's files to import the directories of `src/` named in `forbiddenLayers`. */
+function restrictLayers(layers, forbiddenLayers) {
+  const getPath = (layer) => path.join(__dirname, 'apps/mobile/src', layer);
   return {
-    regex: `^(\\.\\./)+(${layers.join('|')})(/|$)`,
-    message: 'Imports go one way: screens, hooks, then store, sync and services.',
+    target: layers.map(getPath),
+    from: forbiddenLayers.map(getPath),
+    message: 'Imports go one way: screens, components, hooks, then data and services.',
   };
 }
 
@@ -64,16 +69,25 @@ module.exports = defineConfig([
     },
   },
   restrictImports(['apps/mobile/index.ts', 'apps/mobile/src/**']),
-  restrictImports(['apps/mobile/src/screens/**'], buildLayerPattern('store', 'sync', 'session')),
-  restrictImports(
-    ['apps/mobile/src/components/**'],
-    buildLayerPattern('screens', 'store', 'sync', 'session'),
-  ),
-  restrictImports(['apps/mobile/src/hooks/**'], buildLayerPattern('screens', 'components')),
-  restrictImports(
-    ['apps/mobile/src/{store,sync,session,services}/**'],
-    buildLayerPattern('screens', 'components', 'hooks', 'navigation'),
-  ),
+  {
+    files: ['apps/mobile/src/**'],
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            restrictLayers(['screens', 'components'], DATA_LAYERS),
+            restrictLayers(['components'], ['screens']),
+            restrictLayers(['hooks'], ['screens', 'components']),
+            restrictLayers(
+              [...DATA_LAYERS, 'services'],
+              ['screens', 'components', 'hooks', 'navigation'],
+            ),
+          ],
+        },
+      ],
+    },
+  },
   restrictImports(['packages/domain/src/**'], {
     regex: '^(react|expo|axios|node:)|/apps/',
     message: 'The domain package has no React and no I/O.',
