@@ -1,3 +1,47 @@
-export function SyncProblemBanner(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { describeNoticeGroup, groupNotices } from '../../formatting/syncNoticeText';
+import { SYNC_FAILURE_TEXTS } from '../../formatting/syncStatusText';
+import { useHasStorageError } from '../../hooks/data/useHasStorageError';
+import { useSyncFailure } from '../../hooks/data/useSyncFailure';
+import { useSyncNotices } from '../../hooks/data/useSyncNotices';
+import { useFormatter } from '../../hooks/useFormatter';
+import { Banner } from '../common';
+
+/** Shows the problems that only the user can solve, and the oldest group of unread notices. */
+export function SyncProblemBanner(): ReactElement {
+  const formatter = useFormatter();
+  const hasStorageError = useHasStorageError();
+  const failure = useSyncFailure();
+  const { notices, dismissNotices } = useSyncNotices();
+  const [noticeGroup] = groupNotices(notices);
+
+  return (
+    <>
+      {(hasStorageError || failure === 'storage') && (
+        <Banner
+          icon="save-outline"
+          tone="danger"
+          message={SYNC_FAILURE_TEXTS.storage.explanation}
+        />
+      )}
+      {failure === 'clockMismatch' && (
+        <Banner
+          icon="time-outline"
+          tone="warning"
+          message={SYNC_FAILURE_TEXTS.clockMismatch.explanation}
+        />
+      )}
+      {noticeGroup && (
+        <Banner
+          icon="information-circle-outline"
+          tone="warning"
+          message={describeNoticeGroup(noticeGroup, formatter)}
+          action={{
+            title: 'Got it',
+            onPress: () => dismissNotices(noticeGroup.map(({ id }) => id)),
+          }}
+        />
+      )}
+    </>
+  );
 }

@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { describeError } from '../../formatting/errorText';
+import { useAccount } from '../data/useAccount';
+import { useIsPremium } from '../data/useIsPremium';
+import { useSessionActions } from '../data/useSessionActions';
+import { useUser } from '../data/useUser';
+import type { DialogRequest } from '../ui/overlayStore';
+import { useOverlays } from '../ui/useOverlays';
+
+function buildDeletionDialog(email: string, hasStoreSubscription: boolean): DialogRequest {
+  const paragraphs = [
+    `This erases ${email} on every device: your habits and streaks, sprints and reflections, water, food and weight logs, and the challenges you created. It can’t be undone.`,
+    hasStoreSubscription &&
+      'Your subscription keeps renewing until you cancel it in your app store.',
+    'To keep a copy, use Export and import first.',
+  ];
+  return {
+    title: 'Delete your account?',
+    message: paragraphs.filter(Boolean).join('\n\n'),
+    confirmTitle: 'Delete everything',
+    cancelTitle: 'Keep my account',
+    isDestructive: true,
+  };
+}
+
+/** `requestDeletion` asks first. The phone is cleared only after the server has confirmed. */
+export function useAccountDeletion(): { requestDeletion(): Promise<void>; isDeleting: boolean } {
+  const { api } = useAccount();
+  const { email, planId } = useUser();
+  const isPremium = useIsPremium();
+  const { clearAccount } = useSessionActions();
+  const { showDialog } = useOverlays();
+  const [isDeleting, setIsDeleting] = useState(false);
+
+  async function requestDeletion(): Promise<void> {
+    if (
+      isDeleting ||
+      !(await showDialog(buildDeletionDialog(email, isPremium && planId !== null)))
+    ) {
+      return;
+    }
+    setIsDeleting(true);
+    try {
+      await api.deleteAccount();
+      await clearAccount();
+    } catch (error) {
+      setIsDeleting(false);
+      await showDialog({
+        title: 'We couldn’t delete your account',
+        message: describeError(error),
+        confirmTitle: 'OK',
+        cancelTitle: null,
+      });
+    }
+  }
+
+  return { requestDeletion, isDeleting };
+}
