@@ -72,17 +72,22 @@ export async function reconcilePendingNotifications(
   }
 }
 
-/** Dismisses what is no longer relevant, and every water reminder but the latest. */
+function getGroupKey({ category, subject }: LocalNotification): string {
+  return subject.kind === 'habit' ? `${category}:${subject.habitId}` : category;
+}
+
+/** Dismisses what is no longer relevant, and all but the latest reminder of each habit and of water. */
 export async function reconcileDisplayedNotifications(
   notifier: Notifier,
   snapshot: ReminderSnapshot | null,
 ): Promise<void> {
   const displayed = await notifier.listDisplayedNotifications();
-  const waterReminders = displayed.filter(({ category }) => category === 'water');
-  const latestWaterTriggerAt = Math.max(...waterReminders.map(({ triggerAt }) => triggerAt));
   for (const notification of displayed) {
-    const isSuperseded =
-      notification.category === 'water' && notification.triggerAt < latestWaterTriggerAt;
+    const isSuperseded = displayed.some(
+      (other) =>
+        getGroupKey(other) === getGroupKey(notification) &&
+        other.triggerAt > notification.triggerAt,
+    );
     if (!snapshot || isSuperseded || !isRelevant(snapshot, notification)) {
       await notifier.dismissNotification(notification.id);
     }

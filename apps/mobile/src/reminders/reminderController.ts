@@ -6,6 +6,7 @@ import type {
   NotificationPermission,
   Notifier,
 } from '../services/notifier/notifier';
+import type { Account } from '../session/account';
 import { getSessionManager } from '../session/getSessionManager';
 import type { SessionManager } from '../session/sessionManager';
 import { handlePress, type ReminderIntent } from './handlePress';
@@ -16,6 +17,7 @@ import {
   type ReminderSnapshot,
 } from './reconcileNotifications';
 import { readPlanContext, readReminderRecords } from './reminderRecords';
+import { refreshExpiredPremium } from './refreshExpiredPremium';
 import { subscribeToReminderTriggers } from './reminderTriggers';
 
 export interface ReminderServices extends CoreServices {
@@ -105,24 +107,31 @@ export class ReminderController {
     await reconcileDisplayedNotifications(notifier, snapshot);
   }
 
+  /** A process without screens ends when this resolves, so it waits for storage and for sync. */
   private async handleEvent(event: NotificationEvent): Promise<void> {
-    const { notifier, clock } = this.services;
     const account = await this.manager.getReadyAccount();
-    if (!account || event.type === 'delivered') {
-      return this.reconcile();
+    if (account) {
+      await refreshExpiredPremium(this.manager, account, this.services.clock.getNow());
+      if (event.type !== 'delivered') {
+        await this.applyPress(account, event);
+      }
+      await Promise.all([this.reconcile(), account.records.flushWrites(), account.sync.syncNow()]);
     }
+    await this.reconcile();
+  }
+
+  private async applyPress(account: Account, event: NotificationEvent): Promise<void> {
+    const { notifier, clock } = this.services;
     const intent = await handlePress(this.manager, account, event, clock.getNow());
     if (intent) {
       this.state.setState({ intent });
     }
+    // `openApp` cannot succeed on every system, so a notice also leads to the explanation.
     if (intent?.type === 'explain' && event.type === 'actionPressed') {
       await notifier.displayNotification(
         buildRefusalNotice(event.notification, intent.refusal.habitId, clock.getNow()),
       );
       await notifier.openApp();
     }
-    await account.records.flushWrites();
-    await this.reconcile();
-    await account.sync.syncNow();
   }
 }

@@ -25,7 +25,13 @@ export function getNextHabitReminder(
   habit: RemindedHabit,
   after: Date,
 ): Reminder | null {
-  let date = getNextDueDate(habit, getLocalDate(after));
+  const firstDate = getLocalDate(after);
+  // `getNextDueDate` parses every pause, and those that are over cannot affect the result.
+  const pauseDateRanges = habit.pauseDateRanges.filter(
+    ({ endDate }) => endDate === null || endDate >= firstDate,
+  );
+  const timeline = { ...habit, pauseDateRanges };
+  let date = getNextDueDate(timeline, firstDate);
   while (date !== null) {
     const triggerAt = getLocalInstant(date, habit.reminderTime).getTime();
     if (triggerAt > after.getTime() && !records.hasCheckIn(habit.id, date)) {
@@ -35,7 +41,7 @@ export function getNextHabitReminder(
         triggerAt,
       };
     }
-    date = getNextDueDate(habit, addDays(date, 1));
+    date = getNextDueDate(timeline, addDays(date, 1));
   }
   return null;
 }

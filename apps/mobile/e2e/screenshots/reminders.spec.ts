@@ -1,0 +1,65 @@
+import { buildHabits } from '../../../../packages/domain/test/builders/habits';
+import { buildSprint } from '../../../../packages/domain/test/builders/sprints';
+import { BROWSER_SETTINGS_KEY } from '../../dev/browserSettings';
+import { openTab, pressButton } from '../support/device';
+import { captureScreen, test } from '../support/sceneTest';
+import { habitRecords } from './records/habits';
+import { WATER_RECORDS } from './records/water';
+
+const RECORDS = {
+  ...habitRecords,
+  ...WATER_RECORDS,
+  sprints: [buildSprint({ startDate: '2027-01-03' })],
+};
+
+async function openReminders(page) {
+  await openTab(page, 'Profile');
+  await pressButton(page, /^Reminders, /);
+}
+
+async function restartWithSettings(page, settings) {
+  await page.evaluate(
+    ([key, changes]) => {
+      localStorage[key] = JSON.stringify({ ...JSON.parse(localStorage[key]), ...changes });
+    },
+    [BROWSER_SETTINGS_KEY, settings],
+  );
+  await page.reload();
+}
+
+test('no reminders', async ({ page, openScene }) => {
+  await openScene();
+  await openReminders(page);
+  await captureScreen(page, 'reminders-empty');
+});
+
+test('reminders with long names after a lapse', async ({ page, openScene }) => {
+  await openScene({
+    habits: buildHabits(5, {
+      name: 'Twenty minutes of Spanish before my work',
+      reminderTime: '08:15',
+    }),
+  });
+  await openReminders(page);
+  await captureScreen(page, 'reminders-read-only');
+});
+
+test('reminders with each permission', async ({ page, openScene }) => {
+  await openScene({ plan: 'premium', ...RECORDS });
+  await openReminders(page);
+  await captureScreen(page, 'reminders');
+
+  await restartWithSettings(page, { notificationPermission: 'denied' });
+  await pressButton(page, /^Water, /);
+  await captureScreen(page, 'water-permission-denied');
+  await pressButton(page, 'Back');
+  await openReminders(page);
+  await captureScreen(page, 'reminders-permission-denied');
+
+  await restartWithSettings(page, { notificationPermission: 'undetermined' });
+  await page.getByText('Get reminders on this phone?').waitFor();
+  await captureScreen(page, 'reminders-permission-offer');
+  await pressButton(page, 'Not now');
+  await openReminders(page);
+  await captureScreen(page, 'reminders-permission-not-asked');
+});

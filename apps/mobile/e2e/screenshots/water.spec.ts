@@ -1,0 +1,55 @@
+import { buildWaterDay, buildWaterSettings } from '../../../../packages/domain/test/builders/water';
+import { pressButton } from '../support/device';
+import { captureScreen, SCENE_TODAY, test } from '../support/sceneTest';
+import { WATER_RECORDS } from './records/water';
+
+test('water on the first day', async ({ page, openScene }) => {
+  await openScene();
+  await pressButton(page, /^Water, /);
+  await captureScreen(page, 'water-empty');
+
+  for (let count = 0; count < 3; count += 1) {
+    await pressButton(page, 'Add a glass');
+  }
+  await captureScreen(page, 'water-low');
+
+  await pressButton(page, 'Add a glass');
+  await captureScreen(page, 'water-half');
+});
+
+test('water in a typical week', async ({ page, openScene }) => {
+  await openScene(WATER_RECORDS);
+  await page.getByRole('button', { name: '+1 glass' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'water-widget');
+
+  await pressButton(page, /^Water, /);
+  await captureScreen(page, 'water');
+
+  await pressButton(page, /^Quiet hours/);
+  await captureScreen(page, 'water-quiet-hours');
+
+  await pressButton(page, /^From/);
+  await captureScreen(page, 'water-quiet-hours-picker');
+});
+
+test('water at the limits', async ({ page, openScene }) => {
+  await openScene({
+    waterSettings: [
+      buildWaterSettings({
+        goal: 20,
+        remindersEnabled: true,
+        intervalHours: 1,
+        quietStart: '07:00',
+      }),
+    ],
+    waterDays: [buildWaterDay({ date: SCENE_TODAY, glasses: 50, goal: 20 })],
+  });
+  await page.getByRole('button', { name: '+1 glass' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'water-widget-goal-met');
+
+  await pressButton(page, /^Water, /);
+  await captureScreen(page, 'water-goal-met');
+
+  await pressButton(page, /^Quiet hours/);
+  await captureScreen(page, 'water-no-quiet-hours');
+});

@@ -1,0 +1,2 @@
+/** Dark enough for white text on it. */
+export const DEEP_WATER_COLOUR = '#1873CE';
