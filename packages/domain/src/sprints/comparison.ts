@@ -16,7 +16,7 @@ function buildRow(
   previous: number,
   current: number,
 ): ComparisonRow {
-  return { measure, previous, current, difference: roundToDecimals(current - previous, 1) };
+  return { measure, previous, current, difference: roundToDecimals(current - previous, 2) };
 }
 
 /** Habits are compared only when both sprints had some that were due. */

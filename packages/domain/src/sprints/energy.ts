@@ -1,5 +1,5 @@
 import type { EnergyLog, Sphere, Sprint } from '@moonlap/api-client';
-import { sumNumbers, type LocalDate } from '../common';
+import { roundToDecimals, sumNumbers, type LocalDate } from '../common';
 import { getSprintDayNumber, getSprintPhase, SPRINT_ACTION_DAYS } from './phases';
 import { getSprintPlan } from './setup';
 import { SPHERES } from './spheres';
@@ -63,9 +63,12 @@ export function sumLoggedMinutes(energies: readonly SphereEnergy[]): number {
   return sumNumbers(energies.map((energy) => energy.loggedMinutes));
 }
 
-/** Converts to hours with one decimal, rounding down so that a plan never looks met too early. */
+/** Returns quarter hours exactly, and any other duration to one decimal. */
 export function convertToHours(minutes: number): number {
-  return Math.floor((minutes * 10) / MINUTES_PER_HOUR) / 10;
+  return roundToDecimals(
+    minutes / MINUTES_PER_HOUR,
+    minutes % (MINUTES_PER_HOUR / 4) === 0 ? 2 : 1,
+  );
 }
 
 /** Returns the sphere with the smallest share of its plan logged, or undefined if all are met. */

@@ -36,7 +36,7 @@ export function AnswerFields({ draft }: { draft: ReflectionDraft }): ReactElemen
   const { colours } = useTheme();
   const { formatNumber } = useFormatter();
   const hasStorageError = useHasStorageError();
-  const { answers, changeAnswer, releaseAnswer } = draft;
+  const { answers, hasUnsavedText, changeAnswer, releaseAnswer } = draft;
 
   return (
     <>
@@ -53,7 +53,7 @@ export function AnswerFields({ draft }: { draft: ReflectionDraft }): ReactElemen
           maxGraphemes={answers[key].length > COUNTER_LENGTH ? MAX_LENGTH : undefined}
           error={
             isAnswerTooLong(answers[key])
-              ? `Only the first ${formatNumber(MAX_LENGTH)} characters are saved. Shorten this answer to finish.`
+              ? `Only the first ${formatNumber(MAX_LENGTH)} characters are saved.`
               : undefined
           }
           style={styles.input}
@@ -69,7 +69,8 @@ export function AnswerFields({ draft }: { draft: ReflectionDraft }): ReactElemen
         <View style={styles.status}>
           <Icon name="checkmark-circle" size={15} colour={colours.success} />
           <AppText variant="caption" colour="textSecondary" style={styles.statusText}>
-            Saved as you type · {PROGRESS_TEXTS[countMissingAnswers(answers)]}
+            Saved as you type ·{' '}
+            {hasUnsavedText ? 'shorten to finish' : PROGRESS_TEXTS[countMissingAnswers(answers)]}
           </AppText>
         </View>
       )}

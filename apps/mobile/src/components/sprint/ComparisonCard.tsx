@@ -53,8 +53,8 @@ function MeasureRow({ measure, previous, current, difference }: ComparisonRow): 
   const styles = useStyles();
   const { formatNumber } = useSprintFormatter();
   const { name, unit } = MEASURES[measure];
-  const previousText = formatNumber(previous, 1);
-  const currentText = formatNumber(current, 1) + unit;
+  const previousText = formatNumber(previous, 2);
+  const currentText = formatNumber(current, 2) + unit;
   const isGain = difference > 0;
 
   return (
@@ -76,7 +76,7 @@ function MeasureRow({ measure, previous, current, difference }: ComparisonRow): 
         <AppText variant="caption" weight="bold" colour={isGain ? 'success' : 'textSecondary'}>
           {difference === 0
             ? 'same'
-            : `${isGain ? '+' : '−'}${formatNumber(Math.abs(difference), 1)}`}
+            : `${isGain ? '+' : '−'}${formatNumber(Math.abs(difference), 2)}`}
         </AppText>
       </View>
     </View>
@@ -87,7 +87,7 @@ const useStyles = createThemedStyles((colours) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   name: { flexGrow: 1 },
   difference: {
-    minWidth: 50,
+    minWidth: 56,
     alignItems: 'center',
     paddingVertical: 3,
     paddingHorizontal: SPACING.sm,

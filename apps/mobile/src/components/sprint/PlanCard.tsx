@@ -67,7 +67,11 @@ export function PlanCard({ plan, lastPlan, onChange }: PlanCardProps): ReactElem
       {SPHERES.map((sphere) => (
         <View key={sphere} style={!isCompact && styles.row}>
           <View style={!isCompact && styles.label}>
-            <SphereLabel sphere={sphere} detail={SPHERE_DESCRIPTIONS[sphere]} />
+            <SphereLabel
+              sphere={sphere}
+              detail={SPHERE_DESCRIPTIONS[sphere]}
+              detailVariant="caption"
+            />
           </View>
           <Stepper
             accessibilityLabel={`${SPHERE_NAMES[sphere]} hours`}

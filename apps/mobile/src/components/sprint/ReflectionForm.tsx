@@ -1,8 +1,8 @@
 import type { Sprint } from '@moonlap/api-client';
-import { countMissingAnswers, REFLECTION_QUESTIONS } from '@moonlap/domain';
+import { countMissingAnswers } from '@moonlap/domain';
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { isAnswerTooLong, useReflectionDraft } from '../../hooks/sprint/useReflectionDraft';
+import { useReflectionDraft } from '../../hooks/sprint/useReflectionDraft';
 import { useSprintEnding } from '../../hooks/sprint/useSprintEnding';
 import { useSprintFormatter } from '../../hooks/sprint/useSprintFormatter';
 import { useSprintPdfExport } from '../../hooks/sprint/useSprintPdfExport';
@@ -18,12 +18,9 @@ export function ReflectionForm({ sprint }: { sprint: Sprint }): ReactElement {
   const { formatStatus } = useSprintFormatter();
   const results = useSprintResults(sprint);
   const draft = useReflectionDraft(sprint.id);
-  const { finishSprint } = useSprintEnding(sprint);
+  const { finishSprint } = useSprintEnding(sprint.id);
   const { exportPdf, isExporting } = useSprintPdfExport();
-  const hasUnsavedText = REFLECTION_QUESTIONS.some(({ key }) =>
-    isAnswerTooLong(draft.answers[key]),
-  );
-  useDraftGuard(hasUnsavedText);
+  useDraftGuard(draft.hasUnsavedText);
 
   function saveBefore(action: () => void): () => void {
     return () => {
@@ -45,7 +42,7 @@ export function ReflectionForm({ sprint }: { sprint: Sprint }): ReactElement {
       />
       <Button
         title="Finish"
-        isDisabled={hasUnsavedText || countMissingAnswers(draft.answers) > 0}
+        isDisabled={draft.hasUnsavedText || countMissingAnswers(draft.answers) > 0}
         onPress={saveBefore(finishSprint)}
       />
     </ButtonPair>

@@ -12,14 +12,14 @@ import { EnergyAdvice } from './EnergyAdvice';
 import { EnergyCard } from './EnergyCard';
 import { EnergyLogList } from './EnergyLogList';
 import { LogTimeSheet } from './LogTimeSheet';
+import { QuitSheet } from './QuitSheet';
 import { ReflectionPromptCard } from './ReflectionPromptCard';
 import { SprintMenuSheet } from './SprintMenuSheet';
 import { SprintMethod } from './SprintMethod';
 import { StakesCard } from './StakesCard';
 
 type OpenSheet =
-  | { kind: 'menu' }
-  | { kind: 'method' }
+  | { kind: 'menu' | 'method' | 'quit' }
   | { kind: 'day'; date: LocalDate }
   | { kind: 'log'; log?: EnergyLog; date?: LocalDate };
 
@@ -72,9 +72,11 @@ export function RunningSprintView({ sprint }: { sprint: Sprint }): ReactElement 
         <SprintMenuSheet
           sprint={sprint}
           onShowMethod={() => setSheet({ kind: 'method' })}
+          onQuit={() => setSheet({ kind: 'quit' })}
           onClose={closeSheet}
         />
       )}
+      {sheet?.kind === 'quit' && <QuitSheet sprint={sprint} onClose={closeSheet} />}
       {sheet?.kind === 'method' && (
         <Sheet title="How a sprint works" onClose={closeSheet}>
           <SprintMethod />

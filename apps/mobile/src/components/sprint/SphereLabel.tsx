@@ -8,15 +8,25 @@ import { SphereDot } from './SphereDot';
 
 const DOT_SIZE = 10;
 
+interface SphereLabelProps {
+  sphere: Sphere;
+  detail: string;
+  detailVariant?: 'label' | 'caption';
+}
+
 /** A sphere's dot and name, with a line of detail under the name. */
-export function SphereLabel({ sphere, detail }: { sphere: Sphere; detail: string }): ReactElement {
+export function SphereLabel({
+  sphere,
+  detail,
+  detailVariant = 'label',
+}: SphereLabelProps): ReactElement {
   return (
     <View accessible accessibilityLabel={`${SPHERE_NAMES[sphere]}, ${detail}`}>
       <View style={styles.title}>
         <SphereDot sphere={sphere} size={DOT_SIZE} />
         <AppText weight="bold">{SPHERE_NAMES[sphere]}</AppText>
       </View>
-      <AppText variant="label" colour="textSecondary" style={styles.detail}>
+      <AppText variant={detailVariant} colour="textSecondary" style={styles.detail}>
         {detail}
       </AppText>
     </View>

@@ -65,7 +65,7 @@ const useStyles = createThemedStyles((colours) => ({
     alignItems: 'center',
     paddingVertical: SPACING.md + 2,
     borderRadius: RADIUS.card,
-    borderWidth: 1.5,
+    borderWidth: 2,
     borderColor: colours.border,
   },
   name: { marginTop: SPACING.xs + 2, fontSize: 14 },

@@ -52,7 +52,7 @@ function StartSprintCard(): ReactElement {
 }
 
 interface CardContent {
-  phaseName: string;
+  overline: string;
   title: string;
   titleSuffix: string;
   segmentCount: number;
@@ -70,28 +70,28 @@ function getCardContent(sprint: Sprint, today: LocalDate): CardContent {
   switch (getSprintPhase(sprint, today)) {
     case 'upcoming':
       return {
-        phaseName: 'Starts',
+        overline: 'Your sprint starts',
         title: dayNumber === 0 ? 'Tomorrow' : `In ${1 - dayNumber} days`,
         titleSuffix: '',
         ...actionStrip,
       };
     case 'action':
       return {
-        phaseName: 'Action',
+        overline: 'Sprint · Action',
         title: `Day ${dayNumber}`,
         titleSuffix: ` of ${SPRINT_ACTION_DAYS}`,
         ...actionStrip,
       };
     case 'reflection':
       return {
-        phaseName: 'Reflection',
+        overline: 'Sprint · Reflection',
         title: `Day ${dayNumber}`,
         titleSuffix: ` of ${SPRINT_CYCLE_DAYS}`,
         ...reflectionStrip,
       };
     default:
       return {
-        phaseName: 'Reflection',
+        overline: 'Sprint · Reflection',
         title: 'One step left',
         titleSuffix: '',
         ...reflectionStrip,
@@ -104,8 +104,10 @@ function RunningSprintCard({ sprint }: { sprint: Sprint }): ReactElement {
   const today = useToday();
   const { energies, isLoading } = useSprintEnergy(sprint);
   const { formatHours, formatStatus } = useSprintFormatter();
-  const { phaseName, title, titleSuffix, ...strip } = getCardContent(sprint, today);
-  const footnote = `${isReflectionOpen(sprint, today) ? 'Reflect to earn' : 'Reward'}: ${sprint.reward}`;
+  const { overline, title, titleSuffix, ...strip } = getCardContent(sprint, today);
+  const footnote = isReflectionOpen(sprint, today)
+    ? 'Reflect to earn your reward'
+    : `Reward: ${sprint.reward}`;
   const hoursText = isLoading
     ? ''
     : ` ${formatHours(sumLoggedMinutes(energies))} of ${SPRINT_TOTAL_HOURS} hours logged.`;
@@ -118,7 +120,7 @@ function RunningSprintCard({ sprint }: { sprint: Sprint }): ReactElement {
       <GradientCard style={styles.card}>
         <View style={styles.texts}>
           <AppText variant="label" colour="onGradientSecondary">
-            Sprint · {phaseName}
+            {overline}
           </AppText>
           <AppText variant="title" colour="onGradient">
             {title}

@@ -10,17 +10,19 @@ import { ListRow, Sheet } from '../common';
 interface SprintMenuSheetProps {
   sprint: Sprint;
   onShowMethod(): void;
+  onQuit(): void;
   onClose(): void;
 }
 
 export function SprintMenuSheet({
   sprint,
   onShowMethod,
+  onQuit,
   onClose,
 }: SprintMenuSheetProps): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
-  const { cancelSprint, quitSprint } = useSprintEnding(sprint);
+  const { cancelSprint } = useSprintEnding(sprint.id);
 
   function closeBefore(action: () => void): () => void {
     return () => {
@@ -53,12 +55,7 @@ export function SprintMenuSheet({
             onPress={closeBefore(cancelSprint)}
           />
         ) : (
-          <ListRow
-            icon="flag-outline"
-            title="Quit sprint"
-            isDestructive
-            onPress={closeBefore(quitSprint)}
-          />
+          <ListRow icon="flag-outline" title="Quit sprint" isDestructive onPress={onQuit} />
         )}
       </View>
     </Sheet>

@@ -26,9 +26,9 @@ import { SPHERE_ICONS } from './sphereIcons';
 const REFLECTION_DAYS = SPRINT_CYCLE_DAYS - SPRINT_ACTION_DAYS;
 
 const SPHERE_EXAMPLES: Record<Sphere, string> = {
-  drive: 'the run, the hard call',
-  foundation: 'cooking, tidying, stretching',
-  joy: 'music, friends, a long bath',
+  drive: 'The early run, the hard call',
+  foundation: 'Cooking, tidying, stretching',
+  joy: 'Music, friends, a long bath',
 };
 
 /** Explains the cycle and the three spheres. */
@@ -58,7 +58,7 @@ export function SprintMethod(): ReactElement {
             key={sphere}
             leading={<IconBadge icon={SPHERE_ICONS[sphere]} colour={SPHERE_COLOURS[sphere]} />}
             title={SPHERE_NAMES[sphere]}
-            subtitle={`${SPHERE_DESCRIPTIONS[sphere]}: ${SPHERE_EXAMPLES[sphere]}`}
+            subtitle={`${SPHERE_DESCRIPTIONS[sphere]}.\n${SPHERE_EXAMPLES[sphere]}.`}
           />
         ))}
       </Card>

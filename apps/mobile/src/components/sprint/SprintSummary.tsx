@@ -28,7 +28,8 @@ export function SprintSummary({ sprint }: { sprint: Sprint }): ReactElement {
   const { colours } = useTheme();
   const { formatCycleDates, formatDate } = useSprintFormatter();
   const sprints = useRecords('sprints');
-  const previousSprint = getPreviousSprint(sprints, sprint);
+  const previousSprint =
+    sprint.status === 'superseded' ? undefined : getPreviousSprint(sprints, sprint);
   const results = useSprintResults(sprint);
   const { logs } = useSprintEnergy(sprint);
   const lastExport = useRecord('reflectionExports', sprint.id);

@@ -36,7 +36,7 @@ export function createSprintFormatter(formatter: Formatter, today: LocalDate): S
   function formatLongDuration(minutes: number): string {
     return minutes < 2 * MINUTES_PER_HOUR
       ? formatCount(minutes, 'minute')
-      : formatCount(convertToHours(minutes), 'hour');
+      : `${formatNumber(convertToHours(minutes), 2)} hours`;
   }
 
   function formatDuration(minutes: number): string {
@@ -56,7 +56,8 @@ export function createSprintFormatter(formatter: Formatter, today: LocalDate): S
       const endText = formatDate(endDate, isYearShown ? 'dayMonthYear' : 'dayMonth');
       return endText.replace(/\d+/, (endDay) => `${Number(startDate.slice(8))} – ${endDay}`);
     }
-    return `${formatDate(startDate, 'shortDayMonth')} – ${formatDate(endDate, isYearShown ? 'shortDayMonthYear' : 'shortDayMonth')}`;
+    const hasStartYear = isYearShown && startDate.slice(0, 4) !== endDate.slice(0, 4);
+    return `${formatDate(startDate, hasStartYear ? 'shortDayMonthYear' : 'shortDayMonth')} – ${formatDate(endDate, isYearShown ? 'shortDayMonthYear' : 'shortDayMonth')}`;
   }
 
   function formatStatus(sprint: Sprint): string {
@@ -93,7 +94,7 @@ export function createSprintFormatter(formatter: Formatter, today: LocalDate): S
 
   return {
     ...formatter,
-    formatHours: (minutes) => formatNumber(convertToHours(minutes), 1),
+    formatHours: (minutes) => formatNumber(convertToHours(minutes), 2),
     formatDay: (date) =>
       RELATIVE_DAY_NAMES[countDaysBetween(today, date)] ?? formatDate(date, 'shortWeekdayDayMonth'),
     formatDuration,

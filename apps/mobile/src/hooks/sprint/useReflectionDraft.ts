@@ -18,6 +18,8 @@ const MAX_ANSWER_LENGTH = INPUT_LIMITS.reflectionAnswer.max;
 
 export interface ReflectionDraft {
   answers: ReflectionAnswers;
+  /** True while an answer is past the limit, beyond which text is not saved. */
+  hasUnsavedText: boolean;
   changeAnswer(key: AnswerKey, text: string): void;
   /** Saves, and lets the field follow the stored answer again. */
   releaseAnswer(key: AnswerKey): void;
@@ -71,6 +73,7 @@ export function useReflectionDraft(sprintId: string): ReflectionDraft {
 
   return {
     answers: { ...EMPTY_ANSWERS, ...storedAnswers, ...typedAnswers },
+    hasUnsavedText: Object.values(typedAnswers).some(isAnswerTooLong),
     saveAnswers,
 
     changeAnswer(key, text) {

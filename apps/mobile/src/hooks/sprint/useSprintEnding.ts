@@ -6,46 +6,37 @@ import { useServices } from '../useServices';
 
 export interface SprintEnding {
   finishSprint(): void;
-  /** Asks first, showing the user's own price. */
-  quitSprint(): Promise<void>;
+  quitSprint(): void;
   /** Asks first, then deletes a sprint that has not started. No price is due. */
   cancelSprint(): Promise<void>;
 }
 
-export function useSprintEnding({ id, penalty }: Sprint): SprintEnding {
+export function useSprintEnding(sprintId: string): SprintEnding {
   const store = useRecordStore();
   const { clock, haptics } = useServices();
   const { showCelebration, showDialog } = useOverlays();
 
-  /** Reads the record again, because a sync may have ended it while a dialog was open. */
+  /** Reads the record again, because a sync may have ended it since the last render. */
   function getRunningSprint(): Sprint | undefined {
-    const sprint = store.getRecord('sprints', id);
+    const sprint = store.getRecord('sprints', sprintId);
     return sprint && isSprintRunning(sprint) ? sprint : undefined;
+  }
+
+  function saveEnding(status: 'completed' | 'quit'): void {
+    const sprint = getRunningSprint();
+    if (sprint) {
+      store.saveRecord('sprints', endSprint(sprint, status, clock.getNow()));
+    }
   }
 
   return {
     finishSprint() {
-      const sprint = getRunningSprint();
-      if (sprint) {
-        store.saveRecord('sprints', endSprint(sprint, 'completed', clock.getNow()));
-        haptics.playSuccess();
-        showCelebration();
-      }
+      saveEnding('completed');
+      haptics.playSuccess();
+      showCelebration();
     },
 
-    async quitSprint() {
-      const isConfirmed = await showDialog({
-        title: 'Quit this sprint?',
-        message: `The price you set for quitting:\n\n“${penalty}”\n\nYour hours stay in your history, but the sprint can’t be resumed.`,
-        confirmTitle: 'Quit and pay the price',
-        cancelTitle: 'Keep going',
-        isDestructive: true,
-      });
-      const sprint = getRunningSprint();
-      if (isConfirmed && sprint) {
-        store.saveRecord('sprints', endSprint(sprint, 'quit', clock.getNow()));
-      }
-    },
+    quitSprint: () => saveEnding('quit'),
 
     async cancelSprint() {
       const isConfirmed = await showDialog({
@@ -57,7 +48,7 @@ export function useSprintEnding({ id, penalty }: Sprint): SprintEnding {
         isDestructive: true,
       });
       if (isConfirmed && getRunningSprint()) {
-        store.deleteRecord('sprints', id);
+        store.deleteRecord('sprints', sprintId);
       }
     },
   };

@@ -35,3 +35,17 @@ export function renderBar(fraction: number, colour: string): Markup {
     </svg>
   `;
 }
+
+/** The title band. It is SVG, because a printed CSS background may be dropped under white text. */
+export function renderHeader({ dateRangeText, statusText, colours }: SprintPdfContent): Markup {
+  return html`
+    <svg width="100%" height="96" fill="white">
+      <rect width="100%" height="96" rx="18" fill="${colours.primary}" />
+      <text x="24" y="35" font-size="13" font-weight="600">Moonlap sprint · ${statusText}</text>
+      <text x="24" y="69" font-size="28" font-weight="800">${dateRangeText}</text>
+      <svg x="100%" overflow="visible">
+        <path d="M-58 26A24 24 0 1 0-29.3 54.7A20.8 20.8 0 0 1-58 26Z" />
+      </svg>
+    </svg>
+  `;
+}

@@ -3,7 +3,7 @@ import { getSprintDate, SPRINT_CYCLE_DAYS } from '../phases';
 import { REFLECTION_QUESTIONS } from '../reflection';
 import { SPHERE_DESCRIPTIONS, SPHERE_NAMES } from '../spheres';
 import { html, type Markup } from './markup';
-import { renderBar, renderRing } from './pdfCharts';
+import { renderBar, renderHeader, renderRing } from './pdfCharts';
 import type { SprintPdfContent } from './pdfContent';
 import { renderStyles } from './pdfStyles';
 
@@ -78,9 +78,9 @@ function renderUserText(text: string): Markup {
 
 function renderStake(title: string, text: string): Markup {
   return html`
-    <div class="unbroken">
+    <div class="panel stake">
       <h2>${title}</h2>
-      <div class="stake">${renderUserText(text)}</div>
+      ${renderUserText(text)}
     </div>
   `;
 }
@@ -99,7 +99,7 @@ function renderAnswers({ answers }: SprintPdfContent): Markup[] {
 
 /** Returns a self-contained page: it loads no font, image or script, so it prints offline. */
 export function renderSprintPdfHtml(content: SprintPdfContent): string {
-  const { report, facts, dateRangeText, statusText, colours } = content;
+  const { report, facts, dateRangeText, colours } = content;
   const { sprint } = report;
   return html`<!doctype html>
     <html lang="en">
@@ -109,12 +109,10 @@ export function renderSprintPdfHtml(content: SprintPdfContent): string {
         ${renderStyles(colours)}
       </head>
       <body>
-        <p class="brand">Moonlap sprint <span class="secondary">${statusText}</span></p>
-        <h1>${dateRangeText}</h1>
-        ${renderEnergy(content)}
+        ${renderHeader(content)} ${renderEnergy(content)}
         <p class="facts">${facts.map(({ text }) => html`<span>${text}</span>`)}</p>
         <h2>Habits</h2>
-        ${renderHabits(content)} ${renderStake('Reward for finishing', sprint.reward)}
+        ${renderHabits(content)} ${renderStake('🎁 Reward for finishing', sprint.reward)}
         ${sprint.status === 'quit' && renderStake('Price for quitting', sprint.penalty)}
         ${renderAnswers(content)}
       </body>
