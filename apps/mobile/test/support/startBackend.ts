@@ -2,7 +2,7 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import axios, { type AxiosInstance } from 'axios';
-import { createDevClient, type DevClient } from './devClient';
+import { createDevClient, type DevClient } from '../../dev/devClient';
 
 const BACKEND_DIRECTORY = path.resolve(__dirname, '../../../backend');
 const LISTENING_PATTERN = /Moonlap API listening on (http:\/\/\S+)\s/;

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useLapsePauseAfterGrant } from '../../hooks/paywall/useLapsePause';
 import { usePurchaseSync } from '../../hooks/paywall/usePurchaseSync';
 import { useOverlayState } from '../../hooks/ui/overlayStore';
 import { Sheet } from '../common';
@@ -8,6 +9,7 @@ import { Paywall } from './Paywall';
 export function PaywallHost(): ReactElement | null {
   const paywall = useOverlayState((state) => state.paywall);
   usePurchaseSync();
+  useLapsePauseAfterGrant();
 
   return (
     paywall && (

@@ -7,7 +7,7 @@ import {
   type Session,
 } from '@moonlap/api-client';
 import type { AxiosInstance } from 'axios';
-import { createDevClient, type DevClient } from '../../support/devClient';
+import { createDevClient, type DevClient } from '../../../dev/devClient';
 
 /** The server's time at the start of each test. */
 export const NOW = '2027-01-13T12:00:00.000Z';
