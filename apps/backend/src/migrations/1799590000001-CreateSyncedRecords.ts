@@ -93,7 +93,7 @@ export class CreateSyncedRecords1799590000001 implements MigrationInterface {
           ${columns.join(', ')},
           PRIMARY KEY (user_id, id)
         );
-        CREATE INDEX ON ${table} (user_id, sync_version);
+        CREATE INDEX ON ${table} (user_id, sync_version) WHERE sync_version > 0;
       `);
     }
   }

@@ -9,8 +9,13 @@ export function RecordField(
   return Column({ type, nullable: true, ...options });
 }
 
-/** The columns that every synced table has. */
-@Index(['userId', 'syncVersion'])
+/**
+ * The columns that every synced table has.
+ *
+ * Every row meets the index's condition. It keeps the planner from using this index for a lookup
+ * by id, which it does for an account that has grown since the table's statistics were collected.
+ */
+@Index(['userId', 'syncVersion'], { where: 'sync_version > 0' })
 export abstract class SyncedRecordEntity {
   @PrimaryColumn('uuid')
   @ForeignKey(() => UserEntity, { onDelete: 'CASCADE' })

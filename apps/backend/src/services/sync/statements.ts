@@ -48,12 +48,17 @@ function buildRecordJson({ recordColumns }: Table): string {
   return `json_build_object(${pairs.join(', ')})`;
 }
 
+/**
+ * Looks up each id on its own; the LIMIT keeps the planner from merging the lookups. For
+ * `id = ANY(...)` it reads all rows of the account whenever its statistics take that to be small.
+ */
 function buildFindRows(table: Table): string {
   return `
     SELECT id, ${formatTimestamp('updated_at')} AS "updatedAt",
       ${formatTimestamp('sent_updated_at')} AS "sentUpdatedAt", adjustment_code AS "adjustmentCode",
       CASE WHEN deleted_at IS NULL THEN ${buildRecordJson(table)} END AS record
-    FROM ${table.name} WHERE user_id = $1 AND id = ANY($2)`;
+    FROM unnest($2::text[]) AS sent_id,
+      LATERAL (SELECT * FROM ${table.name} WHERE user_id = $1 AND id = sent_id LIMIT 1) AS found`;
 }
 
 function buildSaveRows({ name, recordColumns }: Table): string {
