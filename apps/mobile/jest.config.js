@@ -15,14 +15,14 @@ function buildProject(platform, directories) {
     displayName: platform,
     roots: ['<rootDir>/test'],
     testMatch: directories.map((directory) => `<rootDir>/test/${directory}/**/*.test.{ts,tsx}`),
+    // Metro bundles this package's source. In its CommonJS build, worklets capture all of React Native.
+    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpJest.ts'],
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],
-    // Timeouts then count simulated time, so a slow machine cannot fail a test.
-    fakeTimers: { enableGlobally: true },
   };
 }
 

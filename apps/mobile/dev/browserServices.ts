@@ -1,10 +1,10 @@
 import { TextInput } from 'react-native';
 import type { AppServices } from '../src/services/appServices';
 import { getSessionManager } from '../src/session/getSessionManager';
-import { createDeviceAudioOutput } from '../src/services/audio/deviceAudioOutput';
 import { deviceKeepAwake } from '../src/services/keepAwake/deviceKeepAwake';
 import { readBrowserSettings, updateBrowserSettings } from './browserSettings';
 import { browserAppearance } from './standIns/browserAppearance';
+import { createBrowserAudioOutput } from './standIns/browserAudioOutput';
 import { createBrowserCoreServices } from './standIns/browserCoreServices';
 import { browserDateTimePicker } from './standIns/browserDateTimePicker';
 import { browserDocuments } from './standIns/browserDocuments';
@@ -27,7 +27,7 @@ export function createBrowserServices(apiUrl: string): AppServices {
   const services: AppServices = {
     ...coreServices,
     appearance: browserAppearance,
-    audio: createDeviceAudioOutput(),
+    audio: createBrowserAudioOutput(),
     billing: new FakeBilling(coreServices.clock, coreServices.keyValueStorage),
     crashReporter: { reportError: (error) => console.error(error) },
     dateTimePicker: browserDateTimePicker,

@@ -12,11 +12,23 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+const FRAME_DURATION_MS = 16;
+
+// Timeouts count simulated time, so a slow machine cannot fail a test. This must follow the
+// imports: React's scheduler keeps the timer functions that it finds when it loads.
+jest.useFakeTimers();
 configure({ asyncUtilTimeout: 5000 });
 
-/** Warnings that libraries print whatever the app does: the first on import, the second without native views. */
+beforeAll(() => {
+  // The worklets mock draws a frame every millisecond.
+  globalThis.requestAnimationFrame = (callback) =>
+    Number(setTimeout(() => callback(performance.now()), FRAME_DURATION_MS));
+  globalThis.cancelAnimationFrame = (frameId) => clearTimeout(frameId);
+});
+
+/** Warnings that libraries print whatever the app does: on import, or without native views. */
 const LIBRARY_WARNING_PATTERN =
-  /InteractionManager has been deprecated|animatedRef is not initialized/;
+  /InteractionManager has been deprecated|animatedRef is not initialized|scrollable node handle/;
 const printWarning = console.warn;
 console.warn = (...parts) =>
   LIBRARY_WARNING_PATTERN.test(String(parts[0])) || printWarning(...parts);
