@@ -1,0 +1,91 @@
+import { buildHabit, buildHabitId } from '../../../../packages/domain/test/builders/habits';
+import { captureWithText } from '../support/captureWithText';
+import { openTab, pressButton } from '../support/device';
+import { SCENE_EMAIL, test } from '../support/sceneTest';
+import { habitRecords, habits } from './records/habits';
+
+test('paywall', async ({ page, openScene }) => {
+  const { server } = await openScene({ plan: 'free', habits: habits.slice(0, 3) });
+  await openTab(page, 'Profile');
+  await captureWithText(page, /All changes saved/, 'account-card');
+  await pressButton(page, 'Upgrade');
+  await captureWithText(page, 'Get Premium', 'paywall');
+
+  await pressButton(page, 'Restore purchase');
+  await captureWithText(page, /no running subscription/, 'paywall-nothing-to-restore');
+  server.failRequests('POST /account/purchases', 'disconnect');
+  await pressButton(page, 'Get Premium');
+  await captureWithText(page, /Your purchase is safe/, 'paywall-unverified');
+  server.clearFailures();
+  await pressButton(page, 'Get Premium');
+  await captureWithText(page, /^Premium until/, 'account-card-premium');
+
+  await pressButton(page, /^Account,/);
+  await captureWithText(page, 'Premium, yearly', 'account-premium');
+});
+
+test('account after a lapse, offline', async ({ page, openScene }) => {
+  const { setOnline } = await openScene({
+    premiumUntil: '2027-01-12T00:00:00.000Z',
+    ...habitRecords,
+  });
+  await setOnline(false);
+  await page.getByRole('checkbox').first().click();
+  await openTab(page, 'Profile');
+  await pressButton(page, /^Account,/);
+  await captureWithText(page, 'Premium ended', 'account-offline');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Sign out');
+  await captureWithText(page, 'Sign out?', 'account-sign-out');
+  await pressButton(page, 'Sign out');
+  await captureWithText(page, 'Not everything is sent yet', 'account-sign-out-unsent');
+  await pressButton(page, 'Stay signed in');
+  await pressButton(page, 'Delete account');
+  await captureWithText(page, 'Delete your account?', 'account-delete');
+});
+
+test('passkeys', async ({ page, openScene }) => {
+  const { server } = await openScene({
+    prepare: (server) => server.failRequests('GET /passkeys', 'disconnect'),
+  });
+  await openTab(page, 'Profile');
+  await pressButton(page, /^Passkeys/);
+  await captureWithText(page, 'We couldn’t load your passkeys', 'passkeys-error');
+
+  server.clearFailures();
+  await pressButton(page, 'Retry');
+  await captureWithText(page, 'No passkeys yet', 'passkeys-empty');
+
+  server.seedPasskey(SCENE_EMAIL, {
+    name: 'iPhone',
+    createdAt: '2026-11-03T10:00:00.000Z',
+    lastUsedAt: '2027-01-09T10:00:00.000Z',
+  });
+  server.seedPasskey(SCENE_EMAIL, { name: 'Pixel 9' });
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Passkeys/);
+  await captureWithText(page, 'Pixel 9', 'passkeys');
+});
+
+test('problems on Today', async ({ page, openScene }) => {
+  const { server, setOnline } = await openScene({ plan: 'free', habits: habits.slice(0, 2) });
+  await setOnline(false);
+  await pressButton(page, 'Add a habit');
+  await page.getByLabel('Habit name').fill('Stretch');
+  await pressButton(page, 'Save habit');
+  server.seedRecords(SCENE_EMAIL, {
+    habits: [buildHabit({ id: buildHabitId(20), name: 'Journal' })],
+  });
+  await setOnline(true);
+  await captureWithText(page, /was archived/, 'today-sync-notice');
+
+  await pressButton(page, 'Got it');
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('Simulated full storage', 'QuotaExceededError');
+    };
+  });
+  await page.getByRole('checkbox').first().click();
+  await captureWithText(page, /can’t save to this phone/, 'today-storage-full');
+});

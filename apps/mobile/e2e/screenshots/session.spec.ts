@@ -1,0 +1,98 @@
+import { BROWSER_SETTINGS_KEY } from '../../dev/browserSettings';
+import { FORMAT_VERSION_KEY } from '../../src/store/storageKeys';
+import { captureWithText } from '../support/captureWithText';
+import { openTab, pressButton } from '../support/device';
+import { captureScreen, SCENE_EMAIL, test } from '../support/sceneTest';
+import { habitRecords } from './records/habits';
+
+test('sign-in and first sync', async ({ page, openScene }) => {
+  const { server } = await openScene({ isSignedOut: true, ...habitRecords });
+  const codeField = page.getByLabel('Code', { exact: true });
+  await captureWithText(page, 'Sign in or create an account', 'sign-in');
+
+  await page.getByLabel('E-mail address').fill('you@example');
+  await pressButton(page, 'Send me a code');
+  await captureWithText(page, /^Enter an address/, 'sign-in-invalid');
+
+  await page.getByLabel('E-mail address').fill('busy@example.com');
+  server.failRequests('POST /auth/code', 'rate_limited', { count: 1, retryAfterSeconds: 600 });
+  await pressButton(page, 'Send me a code');
+  await captureWithText(page, /too many codes/, 'sign-in-rate-limited');
+
+  await page.getByLabel('E-mail address').fill(SCENE_EMAIL);
+  await pressButton(page, 'Send me a code');
+  await codeField.fill('482');
+  await captureScreen(page, 'sign-in-code');
+
+  server.failRequests('POST /auth/verify', 'invalid_code', { count: 1 });
+  await codeField.fill('482913');
+  await captureWithText(page, /wrong or has expired/, 'sign-in-wrong-code');
+
+  server.failRequests('GET /sync', 'service_unavailable');
+  await codeField.fill(server.getSignInCode(SCENE_EMAIL));
+  await captureWithText(page, 'We couldn’t fetch your account', 'first-sync-error');
+
+  server.clearFailures();
+  server.failRequests('GET /sync', 'hang');
+  await pressButton(page, 'Try again');
+  await captureWithText(page, 'Getting everything ready', 'first-sync');
+
+  server.clearFailures();
+  await page.reload();
+  await captureWithText(page, 'Skip the code next time', 'passkey-offer');
+
+  await pressButton(page, 'Not now');
+  server.revokeSessions(SCENE_EMAIL);
+  await page.getByRole('checkbox').first().click();
+  await captureWithText(page, 'Please sign in again', 'sign-in-expired');
+});
+
+test('storage errors', async ({ page, openScene }) => {
+  await openScene({ isSignedOut: true });
+  await page.evaluate((key) => localStorage.setItem(key, '999'), FORMAT_VERSION_KEY);
+  await page.reload();
+  await captureWithText(page, 'Moonlap needs an update', 'storage-newer-format');
+
+  await page.addInitScript((failingKey) => {
+    Storage.prototype.getItem = function (key) {
+      if (key === failingKey) {
+        throw new Error('Simulated unreadable storage');
+      }
+      return this[key] ?? null;
+    };
+  }, FORMAT_VERSION_KEY);
+  await page.reload();
+  await captureWithText(page, 'We couldn’t open your data', 'storage-unreadable');
+});
+
+test('developer menu, and the paywall without a store', async ({ page, openScene }) => {
+  const { server } = await openScene({ isSignedOut: true });
+  await page.evaluate(
+    (key) =>
+      localStorage.setItem(
+        key,
+        JSON.stringify({ ...JSON.parse(localStorage[key]), isMenuHidden: false }),
+      ),
+    BROWSER_SETTINGS_KEY,
+  );
+  await page.reload();
+  server.seedPasskey(SCENE_EMAIL);
+  await page.getByLabel('E-mail address').fill(SCENE_EMAIL);
+  await pressButton(page, 'Send me a code');
+  await page.getByText('Check your e-mail').waitFor();
+  await pressButton(page, 'Developer menu');
+  await captureWithText(page, /^Enter \d{6}$/, 'developer-menu-sign-in');
+
+  await pressButton(page, /^Enter \d{6}$/);
+  await openTab(page, 'Profile');
+  await pressButton(page, 'Upgrade');
+  await pressButton(page, 'Get Premium');
+  await pressButton(page, 'Developer menu');
+  await pressButton(page, 'Lapse the subscription');
+  await page.getByRole('radio', { name: 'No store' }).click();
+  await captureScreen(page, 'developer-menu');
+
+  await pressButton(page, 'Close the developer menu');
+  await pressButton(page, 'Upgrade');
+  await captureWithText(page, /isn’t connected to an app store/, 'paywall-no-store');
+});
