@@ -1,4 +1,5 @@
-import { buildHabits } from '../../../../packages/domain/test/builders/habits';
+import { addHours } from 'date-fns';
+import { buildHabit, buildHabits } from '../../../../packages/domain/test/builders/habits';
 import { buildSprint } from '../../../../packages/domain/test/builders/sprints';
 import { BROWSER_SETTINGS_KEY } from '../../dev/browserSettings';
 import { openTab, pressButton } from '../support/device';
@@ -62,4 +63,19 @@ test('reminders with each permission', async ({ page, openScene }) => {
   await pressButton(page, 'Not now');
   await openReminders(page);
   await captureScreen(page, 'reminders-permission-not-asked');
+});
+
+test('"Done" on yesterday’s reminder on the free plan', async ({ page, openScene }) => {
+  await openScene({ habits: [buildHabit({ reminderTime: '21:00' })] });
+  await restartWithSettings(page, { isMenuHidden: false });
+  await page.getByLabel('Today tab').waitFor();
+  await pressButton(page, 'Developer menu');
+  await page.getByRole('button', { name: 'Deliver' }).first().click();
+  await captureScreen(page, 'reminders-developer-menu');
+
+  await page.clock.setSystemTime(addHours(new Date(), 15));
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Close the developer menu');
+  await page.getByText('See Premium').waitFor();
+  await captureScreen(page, 'reminders-check-in-refused');
 });

@@ -40,6 +40,7 @@ describe('Reminders screen', () => {
 
     await openReminders(user);
 
+    expect(screen.getByText('A glass of water')).toBeOnTheScreen();
     const labels = screen.getAllByRole('button').map((button) => button.props.accessibilityLabel);
     expect(labels).toEqual([
       'Back',
@@ -47,7 +48,7 @@ describe('Reminders screen', () => {
       'Reflection week, Starts Fri, 22 Jan, 09:00',
       'Read, Next: today, 21:00',
       'Run, Next: tomorrow, 21:00',
-      'Journal, Read-only on the free plan, so no reminders',
+      'Journal, Off: read-only on the free plan',
       'Meditate, Off',
     ]);
   });
@@ -98,7 +99,7 @@ describe('a press on a reminder', () => {
   it.each([
     ['Water', { waterSettings }, '2027-01-13T13:00:00'],
     ['Read', { habits: [habit] }, '2027-01-13T21:00:00'],
-    ['Reflection', { sprints }, '2027-01-22T09:00:00'],
+    ['Reflection · Day 22', { sprints }, '2027-01-22T09:00:00'],
   ])('opens %s', async (title, records, localTime) => {
     const { services } = await renderApp(records);
 

@@ -34,7 +34,7 @@ export function HabitReminderRow({
     return (
       <ListRow
         {...row}
-        subtitle="Read-only on the free plan, so no reminders"
+        subtitle="Off: read-only on the free plan"
         trailing={<Icon name="lock-closed" size={16} colour={colours.textSecondary} />}
         onPress={() => navigation.navigate('HabitDetail', { habitId })}
       />

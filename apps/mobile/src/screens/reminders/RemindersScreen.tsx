@@ -11,6 +11,7 @@ import {
   StackHeader,
 } from '../../components/common';
 import { HabitReminderRow } from '../../components/reminders/HabitReminderRow';
+import { NextReminderCard } from '../../components/reminders/NextReminderCard';
 import { OtherReminders } from '../../components/reminders/OtherReminders';
 import { PermissionBanner } from '../../components/reminders/PermissionBanner';
 import { useReminderCount } from '../../hooks/reminders/useReminderCount';
@@ -35,6 +36,7 @@ export function RemindersScreen(): ReactElement {
   return (
     <Screen header={<StackHeader title="Reminders" />}>
       <PermissionBanner hasReminders={hasReminders} />
+      <NextReminderCard records={records} now={now} />
       {!hasReminders && (
         <EmptyState
           emoji="🔔"
@@ -42,7 +44,7 @@ export function RemindersScreen(): ReactElement {
           message={
             hasHabits
               ? 'Choose a habit or water below to get a nudge at the right time.'
-              : 'Give a habit a time, and Moonlap nudges you when it’s due.'
+              : 'Give a habit a time to get a nudge when it’s due.'
           }
           action={
             hasHabits
@@ -70,7 +72,7 @@ export function RemindersScreen(): ReactElement {
       )}
       {hasReminders && (
         <AppText variant="caption" colour="textSecondary" align="center">
-          Moonlap stays quiet once a habit is done or your water goal is met.
+          No reminder comes for what you’ve already done.
         </AppText>
       )}
     </Screen>
