@@ -1,5 +1,6 @@
 export type PaletteId = 'light' | 'dark' | 'katana' | 'winter' | 'halloween';
 
+/** Every text colour keeps a contrast of 4.5 on the backgrounds that it is used with. */
 export interface Palette {
   background: string;
   surface: string;
@@ -25,7 +26,7 @@ export const PALETTES: Record<PaletteId, Palette> = {
     border: '#E5E6F0',
     text: '#16172B',
     textSecondary: '#626683',
-    primary: '#5A4FF0',
+    primary: '#574CED',
     onPrimary: '#FFFFFF',
     primaryMuted: '#ECEBFF',
     gradientStart: '#5A4FF0',

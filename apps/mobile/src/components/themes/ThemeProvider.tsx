@@ -1,15 +1,19 @@
-import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useActiveTheme } from '../../hooks/themes/useActiveTheme';
+import { useNativeAppearance } from '../../hooks/themes/useNativeAppearance';
 import { ThemeContext } from '../../theme';
+import { SystemBars } from './SystemBars';
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
   const theme = useActiveTheme();
+  useNativeAppearance(theme);
   return (
     <ThemeContext value={theme}>
-      <StatusBar style={theme.isDark ? 'light' : 'dark'} />
-      <View style={{ flex: 1, backgroundColor: theme.colours.background }}>{children}</View>
+      <SystemBars />
+      <View style={[styles.root, { backgroundColor: theme.colours.background }]}>{children}</View>
     </ThemeContext>
   );
 }
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,6 +1,9 @@
 import { useColorScheme } from 'react-native';
 import { THEMES, type Theme } from '../../theme';
+import { useThemeChoice } from './useThemeChoice';
 
 export function useActiveTheme(): Theme {
-  return useColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
+  const { effectiveThemeId } = useThemeChoice();
+  const systemTheme = useColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
+  return effectiveThemeId === 'system' ? systemTheme : THEMES[effectiveThemeId];
 }
