@@ -1,3 +1,4 @@
+export * from './activityLevels';
 export {
   getCompletion,
   getCompletionPercent,
@@ -7,4 +8,5 @@ export {
 } from './completion';
 export * from './dailyCounts';
 export * from './perfectDays';
+export * from './streakRanking';
 export * from './weeklyTrend';

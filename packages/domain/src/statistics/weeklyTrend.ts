@@ -1,5 +1,5 @@
-import { addDays, DAYS_PER_WEEK, getWeekStart, type LocalDate } from '../common';
-import { sumDailyCounts, type Completion } from './completion';
+import { addDays, DAYS_PER_WEEK, getWeekStart, sumNumbers, type LocalDate } from '../common';
+import { getCompletionPercent, sumDailyCounts, type Completion } from './completion';
 import { listDailyCounts, type DailyCount, type HabitHistory } from './dailyCounts';
 
 export const FREE_TREND_WEEK_COUNT = 4;
@@ -25,4 +25,10 @@ export function listWeeklyCompletions(
     const days = counts.slice(dayIndex, dayIndex + DAYS_PER_WEEK);
     return { startDate: addDays(firstDate, dayIndex), days, ...sumDailyCounts(days, today) };
   });
+}
+
+export function sumWeeklyCompletions(weeks: readonly Completion[]): Completion {
+  const dueCount = sumNumbers(weeks.map((week) => week.dueCount));
+  const doneCount = sumNumbers(weeks.map((week) => week.doneCount));
+  return { dueCount, doneCount, percent: getCompletionPercent(doneCount, dueCount) };
 }

@@ -1,1 +1,3 @@
-export {};
+export * from './axes';
+export * from './entries';
+export * from './series';
