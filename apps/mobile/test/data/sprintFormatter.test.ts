@@ -16,9 +16,17 @@ describe('formatCycleDates', () => {
     ['en-US', '2027-01-03', 'January 3 – 30'],
     ['en-GB', '2027-01-14', '14 Jan – 10 Feb'],
     ['en-US', '2026-11-02', 'November 2 – 29, 2026'],
-    ['en-GB', '2025-12-23', '23 Dec 2025 – 19 Jan 2026'],
+    ['en-GB', '2025-12-23', '23 Dec – 19 Jan 2026'],
   ])('in %s, formats a cycle from %s as %s', (languageTag, startDate, expected) => {
     expect(buildFormatter(languageTag).formatCycleDates(buildSprint({ startDate }))).toBe(expected);
+  });
+
+  it('gives both years of a cycle across New Year when asked for the year', () => {
+    const sprint = buildSprint({ startDate: '2026-12-23' });
+
+    expect(buildFormatter().formatCycleDates(sprint, { hasYear: true })).toBe(
+      '23 Dec 2026 – 19 Jan 2027',
+    );
   });
 });
 

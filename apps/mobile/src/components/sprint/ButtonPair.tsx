@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsCompact } from '../../hooks/ui/useIsCompact';
 import { SPACING } from '../../theme';
 
-/** Lays buttons out side by side at equal widths, or stacked when the text is large. */
+/** Lays buttons out side by side, or stacked when the text is large. */
 export function ButtonPair({ children }: PropsWithChildren): ReactElement {
   const isCompact = useIsCompact();
   return (
@@ -18,5 +18,5 @@ export function ButtonPair({ children }: PropsWithChildren): ReactElement {
 const styles = StyleSheet.create({
   buttons: { gap: SPACING.sm },
   row: { flexDirection: 'row' },
-  cell: { flex: 1 },
+  cell: { flexGrow: 1, flexShrink: 1, minWidth: '42%' },
 });

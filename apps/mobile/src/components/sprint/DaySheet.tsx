@@ -9,6 +9,7 @@ import {
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useToday } from '../../hooks/data/useToday';
+import { useSprintEnergy } from '../../hooks/sprint/useSprintEnergy';
 import { useSprintFormatter } from '../../hooks/sprint/useSprintFormatter';
 import { AppText, Button, SectionHeader, Sheet } from '../common';
 import { DayHabitList } from './DayHabitList';
@@ -17,7 +18,7 @@ import { EnergyLogRow } from './EnergyLogRow';
 interface DaySheetProps {
   sprint: Sprint;
   date: LocalDate;
-  logs: readonly EnergyLog[];
+
   onLogTime(): void;
   onSelectLog(log: EnergyLog): void;
   onClose(): void;
@@ -27,7 +28,6 @@ interface DaySheetProps {
 export function DaySheet({
   sprint,
   date,
-  logs,
   onLogTime,
   onSelectLog,
   onClose,
@@ -35,7 +35,7 @@ export function DaySheet({
   const { formatDate, formatDuration } = useSprintFormatter();
   const dayNumber = getSprintDayNumber(sprint.startDate, date);
   const canLogTime = date <= getLatestActionDate(sprint, useToday());
-  const dayLogs = logs.filter((log) => log.date === date);
+  const dayLogs = useSprintEnergy(sprint).logs.filter((log) => log.date === date);
   const futureMessage =
     dayNumber > SPRINT_ACTION_DAYS
       ? 'Reflection week has no hours to log.'

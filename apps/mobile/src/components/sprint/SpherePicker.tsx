@@ -1,5 +1,5 @@
 import type { Sphere } from '@moonlap/api-client';
-import { SPHERE_NAMES, type SphereEnergy } from '@moonlap/domain';
+import { MINUTES_PER_HOUR, SPHERE_NAMES, type SphereEnergy } from '@moonlap/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSprintFormatter } from '../../hooks/sprint/useSprintFormatter';
@@ -16,14 +16,22 @@ interface SpherePickerProps {
 
 export function SpherePicker({ energies, value, onChange }: SpherePickerProps): ReactElement {
   const styles = useStyles();
-  const { formatDuration } = useSprintFormatter();
+  const { formatDuration, formatHours } = useSprintFormatter();
+
+  function describeRemainder(minutes: number): string {
+    if (minutes === 0) {
+      return 'Plan met';
+    }
+    return minutes < MINUTES_PER_HOUR
+      ? `${formatDuration(minutes)} left`
+      : `${formatHours(minutes)} h left`;
+  }
 
   return (
     <View role="radiogroup" style={[styles.row, useIsCompact() && styles.stacked]}>
       {energies.map(({ sphere, remainingMinutes }) => {
         const isSelected = sphere === value;
-        const detail =
-          remainingMinutes === 0 ? 'Plan met' : `${formatDuration(remainingMinutes)} left`;
+        const detail = describeRemainder(remainingMinutes);
         const selectedStyle = {
           borderColor: SPHERE_COLOURS[sphere],
           backgroundColor: applyOpacity(SPHERE_COLOURS[sphere], 0.12),

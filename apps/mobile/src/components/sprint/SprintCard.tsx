@@ -106,7 +106,7 @@ function RunningSprintCard({ sprint }: { sprint: Sprint }): ReactElement {
   const { formatHours, formatStatus } = useSprintFormatter();
   const { overline, title, titleSuffix, ...strip } = getCardContent(sprint, today);
   const footnote = isReflectionOpen(sprint, today)
-    ? 'Reflect to earn your reward'
+    ? 'Time to look back'
     : `Reward: ${sprint.reward}`;
   const hoursText = isLoading
     ? ''

@@ -8,7 +8,7 @@ import {
 } from '@moonlap/domain';
 import type { Sphere } from '@moonlap/api-client';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ACCENT_COLOURS, SPACING, SPHERE_COLOURS } from '../../theme';
 import {
   AppText,
@@ -23,6 +23,7 @@ import {
 import { SegmentStrip } from './SegmentStrip';
 import { SPHERE_ICONS } from './sphereIcons';
 
+const MIN_WIDTH_FOR_LOGO = 370;
 const REFLECTION_DAYS = SPRINT_CYCLE_DAYS - SPRINT_ACTION_DAYS;
 
 const SPHERE_EXAMPLES: Record<Sphere, string> = {
@@ -33,6 +34,9 @@ const SPHERE_EXAMPLES: Record<Sphere, string> = {
 
 /** Explains the cycle and the three spheres. */
 export function SprintMethod(): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForLogo = width / fontScale >= MIN_WIDTH_FOR_LOGO;
+
   return (
     <>
       <GradientCard style={styles.hero}>
@@ -40,7 +44,7 @@ export function SprintMethod(): ReactElement {
           <AppText variant="subtitle" colour="onGradient" style={styles.flexible}>
             {SPRINT_ACTION_DAYS} days of action.{'\n'}One week to reflect.
           </AppText>
-          <Logo size={64} />
+          {hasRoomForLogo && <Logo size={64} />}
         </View>
         <View style={styles.timeline}>
           <TimelinePart

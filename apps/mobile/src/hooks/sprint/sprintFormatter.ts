@@ -56,7 +56,7 @@ export function createSprintFormatter(formatter: Formatter, today: LocalDate): S
       const endText = formatDate(endDate, isYearShown ? 'dayMonthYear' : 'dayMonth');
       return endText.replace(/\d+/, (endDay) => `${Number(startDate.slice(8))} – ${endDay}`);
     }
-    const hasStartYear = isYearShown && startDate.slice(0, 4) !== endDate.slice(0, 4);
+    const hasStartYear = hasYear && startDate.slice(0, 4) !== endDate.slice(0, 4);
     return `${formatDate(startDate, hasStartYear ? 'shortDayMonthYear' : 'shortDayMonth')} – ${formatDate(endDate, isYearShown ? 'shortDayMonthYear' : 'shortDayMonth')}`;
   }
 
@@ -68,7 +68,7 @@ export function createSprintFormatter(formatter: Formatter, today: LocalDate): S
       case 'action':
         return `Day ${dayNumber} of ${SPRINT_ACTION_DAYS}`;
       case 'reflection':
-        return `Reflection · Day ${dayNumber}`;
+        return `Reflection · Day\u00a0${dayNumber}`;
       case 'overdue':
         return 'Reflection';
       case 'completed':

@@ -10,7 +10,7 @@ export function renderStyles(colours: SprintPdfColours): Markup {
   return html`<style>
     * { box-sizing: border-box; margin: 0; padding: 0; }
     html { -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-    body { font: 14px/1.5 -apple-system, Roboto, 'Noto Sans', 'Helvetica Neue', Arial, sans-serif; color: ${colours.text}; overflow-wrap: anywhere; }
+    body { padding: 0 2px; font: 14px/1.5 -apple-system, Roboto, 'Noto Sans', 'Helvetica Neue', Arial, sans-serif; color: ${colours.text}; overflow-wrap: anywhere; }
     h2 { margin: 20px 0 6px; font-size: 11px; letter-spacing: 1.2px; text-transform: uppercase; color: ${colours.textSecondary}; }
     h3 { margin-bottom: 2px; font-size: 15px; color: ${colours.primary}; }
     h2, h3 { page-break-after: avoid; }
