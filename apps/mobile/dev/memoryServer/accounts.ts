@@ -47,6 +47,7 @@ export function setPremiumUntil(account: Account, premiumUntil: string | null, n
     account.premiumPeriods.push({ startsAtMs: nowMs, endsAtMs });
   }
   account.premiumUntil = premiumUntil === null ? null : new Date(premiumUntil).toISOString();
+  account.planId = null;
 }
 
 export function buildUser(state: ServerState, account: Account): User {

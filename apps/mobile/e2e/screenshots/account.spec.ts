@@ -18,6 +18,8 @@ test('paywall', async ({ page, openScene }) => {
   await captureWithText(page, /Your purchase is safe/, 'paywall-unverified');
   server.clearFailures();
   await pressButton(page, 'Get Premium');
+  await page.getByText('Welcome to Premium!').waitFor();
+  await page.getByText('Welcome to Premium!').waitFor({ state: 'hidden' });
   await captureWithText(page, /^Premium until/, 'account-card-premium');
 
   await pressButton(page, /^Account,/);

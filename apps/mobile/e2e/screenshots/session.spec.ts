@@ -28,14 +28,14 @@ test('sign-in and first sync', async ({ page, openScene }) => {
   await codeField.fill('482913');
   await captureWithText(page, /wrong or has expired/, 'sign-in-wrong-code');
 
-  server.failRequests('GET /sync', 'service_unavailable');
+  server.failRequests('GET /sync', 'hang');
   await codeField.fill(server.getSignInCode(SCENE_EMAIL));
-  await captureWithText(page, 'We couldn’t fetch your account', 'first-sync-error');
+  await captureWithText(page, 'Getting everything ready', 'first-sync');
 
   server.clearFailures();
-  server.failRequests('GET /sync', 'hang');
-  await pressButton(page, 'Try again');
-  await captureWithText(page, 'Getting everything ready', 'first-sync');
+  server.failRequests('GET /sync', 'service_unavailable');
+  await page.reload();
+  await captureWithText(page, 'We couldn’t fetch your account', 'first-sync-error');
 
   server.clearFailures();
   await page.reload();
@@ -93,6 +93,7 @@ test('developer menu, and the paywall without a store', async ({ page, openScene
   await captureScreen(page, 'developer-menu');
 
   await pressButton(page, 'Close the developer menu');
+  await page.getByText('Welcome to Premium!').waitFor({ state: 'hidden' });
   await pressButton(page, 'Upgrade');
   await captureWithText(page, /isn’t connected to an app store/, 'paywall-no-store');
 });

@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { describePlan } from '../../formatting/subscriptionText';
 import { describeSyncStatus } from '../../formatting/syncStatusText';
 import { useIsPremium } from '../../hooks/data/useIsPremium';
@@ -12,6 +12,8 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { SPACING, useTheme } from '../../theme';
 import { AppText, Button, Card, Icon, IconBadge, Touchable } from '../common';
 
+const MIN_WIDTH_WITH_BADGE = 360;
+
 export function AccountCard(): ReactElement {
   const navigation = useNavigation();
   const { colours } = useTheme();
@@ -19,6 +21,7 @@ export function AccountCard(): ReactElement {
   const user = useUser();
   const isPremium = useIsPremium();
   const isCompact = useIsCompact();
+  const hasRoomForBadge = useWindowDimensions().width >= MIN_WIDTH_WITH_BADGE;
   const { showPaywall } = useOverlays();
 
   return (
@@ -29,14 +32,14 @@ export function AccountCard(): ReactElement {
         onPress={() => navigation.navigate('Account')}
         style={[styles.row, styles.link, !isCompact && styles.flexible]}
       >
-        <IconBadge icon={isPremium ? 'sparkles' : 'person'} />
+        {hasRoomForBadge && <IconBadge icon={isPremium ? 'sparkles' : 'person'} />}
         <View style={styles.flexible}>
           <AppText weight="bold" numberOfLines={1} ellipsizeMode="middle">
             {user.email}
           </AppText>
           <AppText variant="caption" colour="textSecondary">
             {describePlan(user, isPremium, formatter)}
-            <FocusedSyncSummary />
+            <FocusedSyncSummary separator={isPremium ? '\n' : ' · '} />
           </AppText>
         </View>
         {isPremium && <Icon name="chevron-forward" size={16} colour={colours.textSecondary} />}
@@ -54,17 +57,17 @@ export function AccountCard(): ReactElement {
 }
 
 /** The status changes with every check-in, so it is subscribed to only while Profile is shown. */
-function FocusedSyncSummary(): ReactElement | null {
-  return useIsFocused() ? <SyncSummary /> : null;
+function FocusedSyncSummary({ separator }: { separator: string }): ReactElement | null {
+  return useIsFocused() ? <SyncSummary separator={separator} /> : null;
 }
 
-function SyncSummary(): string {
-  return ` · ${describeSyncStatus(useSyncStatus(), useFormatter()).summary}`;
+function SyncSummary({ separator }: { separator: string }): string {
+  return separator + describeSyncStatus(useSyncStatus(), useFormatter()).summary;
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm, padding: SPACING.md },
+  card: { gap: SPACING.sm, paddingVertical: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center' },
-  link: { gap: SPACING.md },
+  link: { minHeight: 53, gap: SPACING.md },
   flexible: { flex: 1 },
 });

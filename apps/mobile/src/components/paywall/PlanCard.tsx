@@ -62,6 +62,7 @@ const useStyles = createThemedStyles((colours) => ({
   },
   selected: { borderColor: colours.primary, backgroundColor: colours.primaryMuted },
   titleRow: {
+    flexGrow: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',

@@ -7,7 +7,7 @@ import { SPACING, useTheme } from '../../theme';
 import { AppText, Logo } from '../common';
 
 const MAX_HEIGHT = 410;
-const MIN_HEIGHTS = { full: 240, compact: 56 };
+const MIN_HEIGHTS = { full: 220, compact: 56 };
 
 type BrandSize = 'full' | 'compact' | 'hidden';
 

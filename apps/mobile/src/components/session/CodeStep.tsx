@@ -36,7 +36,7 @@ export function CodeStep({ email, codeRequest, onChangeEmail }: CodeStepProps): 
   return (
     <>
       <SessionHeading title="Check your e-mail">
-        We sent a code to <AppText weight="bold">{email}</AppText>. It works for 10 minutes.
+        We sent a code to <AppText weight="bold">{email}</AppText>.
       </SessionHeading>
       <CodeField
         code={code}

@@ -21,6 +21,6 @@ export function SessionHeading({
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: SPACING.xs },
+  heading: { gap: SPACING.xs, marginBottom: 2 },
   title: { fontSize: 20, lineHeight: 26 },
 });

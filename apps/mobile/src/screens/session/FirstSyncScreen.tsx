@@ -4,10 +4,10 @@ import { AppText, Button, ProgressBar } from '../../components/common';
 import { SessionHeading } from '../../components/session/SessionHeading';
 import { SessionLayout } from '../../components/session/SessionLayout';
 import { useSessionActions } from '../../hooks/data/useSessionActions';
-import { useSessionState } from '../../hooks/data/useSessionState';
 import type { SyncFailure } from '../../hooks/data/useSyncFailure';
+import { useFirstSync } from '../../hooks/session/useFirstSync';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
-import { SPACING } from '../../theme';
+import { SPACING, useTheme } from '../../theme';
 
 /** Keeps the bar visible before the first page arrives. */
 const MIN_BAR_FRACTION = 0.04;
@@ -22,9 +22,9 @@ const FAILURE_TEXTS: Record<SyncFailure, string> = {
 };
 
 export function FirstSyncScreen(): ReactElement {
-  const session = useSessionState();
+  const { colours } = useTheme();
   const { retry, signOut } = useSessionActions();
-  const { progress = 1, error = null } = session.status === 'firstSync' ? session : {};
+  const { progress, error, isRetrying } = useFirstSync();
   const percent = Math.round(progress * 100);
   useAnnouncement(error ? FAILURE_TEXTS[error] : undefined);
 
@@ -35,7 +35,7 @@ export function FirstSyncScreen(): ReactElement {
           <SessionHeading title="We couldn’t fetch your account">
             {FAILURE_TEXTS[error]}
           </SessionHeading>
-          <Button title="Try again" onPress={retry} style={styles.action} />
+          <Button title="Try again" isLoading={isRetrying} onPress={retry} style={styles.action} />
         </>
       ) : (
         <>
@@ -51,7 +51,11 @@ export function FirstSyncScreen(): ReactElement {
             aria-valuenow={percent}
             style={styles.progress}
           >
-            <ProgressBar fraction={Math.max(progress, MIN_BAR_FRACTION)} height={10} />
+            <ProgressBar
+              fraction={Math.max(progress, MIN_BAR_FRACTION)}
+              height={10}
+              trackColour={colours.border}
+            />
             <AppText variant="label" weight="semiBold" colour="textSecondary" align="right">
               {percent}%
             </AppText>

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import { buildHabit, buildHabits } from '../../../../../packages/domain/test/builders/habits';
 import { FORMAT_VERSION_KEY } from '../../../src/store/storageKeys';
 import { FAKE_CREDENTIAL_ID } from '../../fakes/fakePasskeys';
@@ -104,6 +105,19 @@ describe('the code', () => {
     expect(server.getNewestMail(TEST_EMAIL)).not.toBe(firstMail);
   });
 
+  it('is left with Android’s back button', async () => {
+    const { user } = await renderApp({ isSignedOut: true });
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await requestCode(user);
+    await screen.findByLabelText('Code');
+    platform.restore();
+
+    act(() => void addListener.mock.lastCall[1]());
+
+    expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue(TEST_EMAIL);
+  });
+
   it('stays valid when the user goes back and confirms the same address', async () => {
     const { user, code } = await renderCodeStep();
     await pressButton(user, 'Change address');
@@ -116,7 +130,7 @@ describe('the code', () => {
 });
 
 describe('a passkey', () => {
-  it('signs in without an offer', async () => {
+  it('signs in', async () => {
     const { user, server } = await renderApp({ isSignedOut: true, habits: [buildHabit()] });
     server.seedPasskey(TEST_EMAIL, { credentialId: FAKE_CREDENTIAL_ID });
 
@@ -216,6 +230,16 @@ describe('the first sync', () => {
     await pressButton(user, 'Try again');
 
     expect(await findTodayTab()).toBeOnTheScreen();
+  });
+
+  it('keeps its error while a retry makes no progress', async () => {
+    const { user, server } = await renderFailedFirstSync();
+    server.clearFailures();
+    server.failRequests('GET /sync', 'hang');
+
+    await pressButton(user, 'Try again');
+
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeBusy();
   });
 
   it('can be left by signing out', async () => {
