@@ -55,8 +55,8 @@ async function findRunningHabit(
     where: { userId: context.account.id, challengeId },
   });
   const ids = entities.map(({ id }) => id);
-  const rows = await findRows(context, habitCollection, ids);
-  return [...rows.values()]
+  const { rows } = await findRows(context, habitCollection, ids);
+  return rows
     .map(({ record }) => record as Habit)
     .find((habit) => isHabitActive(habit, context.today));
 }

@@ -10,13 +10,15 @@ export interface Account {
   /** The highest version handed out. `saveRows` raises it. */
   syncVersion: number;
   premiumPeriods: { startsAt: string; endsAt: string }[];
+  hasJoinedHabit: boolean;
 }
 
 const LOCK_ACCOUNT_SQL = `
   SELECT id, sync_version AS "syncVersion", (
     SELECT coalesce(json_agg(json_build_object('startsAt', starts_at, 'endsAt', ends_at)), '[]')
     FROM premium_periods WHERE user_id = $1
-  ) AS "premiumPeriods"
+  ) AS "premiumPeriods",
+  EXISTS (SELECT FROM habits WHERE user_id = $1 AND is_created_by_join) AS "hasJoinedHabit"
   FROM users WHERE id = $1
   FOR NO KEY UPDATE`;
 

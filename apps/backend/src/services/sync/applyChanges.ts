@@ -1,5 +1,4 @@
 import type { Change, ChangeResult } from '../../validators/sync.validator.js';
-import { collectionsByName } from './collections.js';
 import type { SentChange } from './parseChange.js';
 import { resolveChange } from './resolveChange.js';
 import { countAdmissibleRows, deleteChildRows, findRows, saveRows } from './rowRepository.js';
@@ -11,16 +10,19 @@ function getParentId({ parent }: Collection, { id, parsed }: SentChange): string
   return parent?.getId(id, parsed?.record ?? null);
 }
 
-async function findParentRows(
+/** Returns the stored rows that `changes` name, and those of their parents, by id. */
+async function loadRows(
   context: SyncContext,
   collection: Collection,
   changes: SentChange[],
-): Promise<Map<string | undefined, Row>> {
-  if (!collection.parent) {
-    return new Map();
-  }
-  const parentIds = new Set(changes.flatMap((change) => getParentId(collection, change) ?? []));
-  return findRows(context, collectionsByName[collection.parent.name], [...parentIds]);
+): Promise<{ rows: Map<string, Row>; parentRows: Map<string | undefined, Row> }> {
+  const ids = changes.map(({ id }) => id);
+  const parentIds = changes.flatMap((change) => getParentId(collection, change) ?? []);
+  const found = await findRows(context, collection, [...new Set(ids)], [...new Set(parentIds)]);
+  return {
+    rows: new Map(found.rows.map((row) => [row.id, row])),
+    parentRows: new Map(found.parentRows.map((row) => [row.id, row])),
+  };
 }
 
 /** Returns the groups of changes that are judged against the same state and saved together. */
@@ -55,11 +57,9 @@ export async function applyChanges(
   collection: Collection,
   changes: SentChange[],
 ): Promise<ChangeResult[]> {
-  const ids = [...new Set(changes.map(({ id }) => id))];
-  const rows = await findRows(context, collection, ids);
-  const parentRows = await findParentRows(context, collection, changes);
-  const maxRowCount =
-    rows.size + (await countAdmissibleRows(context, collection, ids.length - rows.size));
+  const { rows, parentRows } = await loadRows(context, collection, changes);
+  const newRowCount = new Set(changes.map(({ id }) => id)).size - rows.size;
+  const maxRowCount = rows.size + (await countAdmissibleRows(context, collection, newRowCount));
   const reports: { id: string; result: ChangeResult }[] = [];
 
   for (const step of splitIntoSteps(collection, changes)) {

@@ -1,7 +1,7 @@
 import type { CheckIn, Habit } from '../../validators/habit.validator.js';
 import { wasPremiumAt } from './account.js';
 import { addDays, getEarliestLocalDate, getLatestLocalDate, getTodayRange } from './dates.js';
-import { findLimitedHabits, wasHabitReadOnly } from './habitLimit.js';
+import { canHaveReadOnlyHabits, findLimitedHabits, wasHabitReadOnly } from './habitLimit.js';
 import type { Rule, SyncContext } from './types.js';
 
 const MAX_BACKDATING_DAYS = 30;
@@ -12,7 +12,9 @@ function isImportedHistory({ date }: CheckIn, { importedThroughDate }: Habit): b
 
 /** A check-in is judged by when it was made, and gets the benefit of every time zone. */
 export async function loadCheckInRule(context: SyncContext): Promise<Rule<CheckIn>> {
-  const limitedHabits = await findLimitedHabits(context);
+  const limitedHabits = canHaveReadOnlyHabits(context.account)
+    ? await findLimitedHabits(context)
+    : [];
   const { maxDate } = getTodayRange(context.now);
 
   return ({ sent, stored, parent }) => {

@@ -1,5 +1,5 @@
 import type { Habit } from '../../validators/habit.validator.js';
-import { hasPremiumSince } from './account.js';
+import { hasPremiumSince, type Account } from './account.js';
 import { getEarliestLocalDate } from './dates.js';
 import type { SyncContext } from './types.js';
 
@@ -28,6 +28,11 @@ export async function findLimitedHabits(context: SyncContext): Promise<ActiveHab
     : manager.query(FIND_ACTIVE_HABITS_SQL, [account.id, today]);
 }
 
+/** Only premium, or a challenge joined while they were free, takes an account past the limit. */
+export function canHaveReadOnlyHabits({ premiumPeriods, hasJoinedHabit }: Account): boolean {
+  return premiumPeriods.length > 0 || hasJoinedHabit;
+}
+
 export function areChallengesFree({ freeChallengesUntil }: SyncContext, date: string): boolean {
   return date <= freeChallengesUntil;
 }
@@ -47,9 +52,8 @@ export function isHabitLimitReached(context: SyncContext, habits: ActiveHabit[])
 }
 
 /**
- * Returns whether the habit was read-only at `editedAt`. Only premium lets an account exceed the
- * limit, so a habit beyond it now was beyond it then, unless there has been premium since or
- * challenges were still free.
+ * Returns whether the habit was read-only at `editedAt`. A habit that is beyond the limit now was
+ * beyond it then, unless the account has had premium since or challenges were still free.
  */
 export function wasHabitReadOnly(
   context: SyncContext,

@@ -3,15 +3,19 @@ import { collections } from './collections.js';
 import { getStatements } from './statements.js';
 import type { Collection, Row, SyncContext } from './types.js';
 
-/** Returns the account's rows among `ids`, tombstones included, by id. */
+/** Returns the account's rows among `ids`, and the parent collection's among `parentIds`. */
 export async function findRows(
   { manager, account }: SyncContext,
-  { name }: Collection,
+  { name, parent }: Collection,
   ids: string[],
-): Promise<Map<string, Row>> {
+  parentIds: string[] = [],
+): Promise<{ rows: Row[]; parentRows: Row[] }> {
   const sql = getStatements(manager.dataSource).findRows[name];
-  const rows: Row[] = ids.length > 0 ? await manager.query(sql, [account.id, ids]) : [];
-  return new Map(rows.map((row) => [row.id, row]));
+  const [found] = await manager.query(
+    sql,
+    parent ? [account.id, ids, parentIds] : [account.id, ids],
+  );
+  return found;
 }
 
 /** Inserts or replaces `rows`, whose ids must differ, and gives each the account's next version. */

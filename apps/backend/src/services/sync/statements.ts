@@ -16,7 +16,7 @@ interface Table {
  * so a statement is the same for one row and for thousands, and no entity is instantiated.
  */
 export interface Statements {
-  /** $1: user id, $2: ids. */
+  /** $1: user id, $2: ids and, if the collection has a parent, $3: the parents' ids. */
   findRows: Record<CollectionName, string>;
   /** $1: user id, $2: the rows as a JSON array, $3: now, $4: the account's new version. */
   saveRows: Record<CollectionName, string>;
@@ -52,13 +52,22 @@ function buildRecordJson({ recordColumns }: Table): string {
  * Looks up each id on its own; the LIMIT keeps the planner from merging the lookups. For
  * `id = ANY(...)` it reads all rows of the account whenever its statistics take that to be small.
  */
-function buildFindRows(table: Table): string {
+function buildRowArray(table: Table, idsParameter: string): string {
   return `
-    SELECT id, ${formatTimestamp('updated_at')} AS "updatedAt",
-      ${formatTimestamp('sent_updated_at')} AS "sentUpdatedAt", adjustment_code AS "adjustmentCode",
-      CASE WHEN deleted_at IS NULL THEN ${buildRecordJson(table)} END AS record
-    FROM unnest($2::text[]) AS sent_id,
+    SELECT coalesce(json_agg(json_build_object(
+      'id', id,
+      'updatedAt', ${formatTimestamp('updated_at')},
+      'sentUpdatedAt', ${formatTimestamp('sent_updated_at')},
+      'adjustmentCode', adjustment_code,
+      'record', CASE WHEN deleted_at IS NULL THEN ${buildRecordJson(table)} END
+    )), '[]')
+    FROM unnest(${idsParameter}::text[]) AS sent_id,
       LATERAL (SELECT * FROM ${table.name} WHERE user_id = $1 AND id = sent_id LIMIT 1) AS found`;
+}
+
+function buildFindRows(table: Table, parentTable: Table | undefined): string {
+  const parentRowArray = parentTable ? buildRowArray(parentTable, '$3') : `'[]'::json`;
+  return `SELECT (${buildRowArray(table, '$2')}) AS rows, (${parentRowArray}) AS "parentRows"`;
 }
 
 function buildSaveRows({ name, recordColumns }: Table): string {
@@ -106,21 +115,22 @@ function buildFindChanges(tableChanges: string[]): string {
     ORDER BY sync_version`;
 }
 
-function buildStatements(dataSource: DataSource): Statements {
-  const tables = collections.map((collection) => ({
-    collectionName: collection.name,
-    table: getTable(dataSource, collection),
-  }));
-  const buildForEachTable = (build: (table: Table) => string): Record<CollectionName, string> =>
-    Object.fromEntries(
-      tables.map(({ collectionName, table }) => [collectionName, build(table)]),
-    ) as Record<CollectionName, string>;
+function mapCollections<Value>(
+  getValue: (collection: Collection) => Value,
+): Record<CollectionName, Value> {
+  const entries = collections.map((collection) => [collection.name, getValue(collection)]);
+  return Object.fromEntries(entries);
+}
 
+function buildStatements(dataSource: DataSource): Statements {
+  const tables = mapCollections((collection) => getTable(dataSource, collection));
   return {
-    findRows: buildForEachTable(buildFindRows),
-    saveRows: buildForEachTable(buildSaveRows),
+    findRows: mapCollections(({ name, parent }) =>
+      buildFindRows(tables[name], parent && tables[parent.name]),
+    ),
+    saveRows: mapCollections(({ name }) => buildSaveRows(tables[name])),
     findChanges: buildFindChanges(
-      tables.map(({ collectionName, table }) => buildTableChanges(collectionName, table)),
+      collections.map(({ name }) => buildTableChanges(name, tables[name])),
     ),
   };
 }
