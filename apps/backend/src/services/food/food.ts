@@ -26,6 +26,16 @@ export interface Food {
   ingredients: Ingredient[];
 }
 
+/** Returns "egg" for "Egg, boiled". */
+export function getMainName({ name }: Food): string {
+  return (name.split(',')[0] ?? '').toLowerCase();
+}
+
+/** Returns "boiled egg" for "Egg, boiled". */
+export function getSpokenName(name: string): string {
+  return name.toLowerCase().split(', ').reverse().join(' ');
+}
+
 export function sumIngredientGrams(ingredients: Ingredient[]): number {
   return ingredients.reduce((sum, { grams }) => sum + grams, 0);
 }

@@ -29,7 +29,6 @@ const COUNT_UNITS = ['each', 'medium', 'piece'];
 const SUBSTITUTE_UNITS = new Map([
   ['piece', ['slice', ...COUNT_UNITS]],
   ['slice', ['piece']],
-  ['whole', COUNT_UNITS],
   ['bowl', ['plate']],
   ['plate', ['bowl']],
 ]);
@@ -37,7 +36,7 @@ const CUPS_PER_BOWL = 1.25;
 const FRACTION_SYMBOLS = new Map([
   ['0.25', '¼'],
   ['0.33', '⅓'],
-  ['0.5', '½'],
+  ['0.50', '½'],
   ['0.67', '⅔'],
   ['0.75', '¾'],
 ]);
@@ -72,6 +71,8 @@ function findUnitGrams(food: Food, unit: string): number | undefined {
 
 function selectPortion(food: Food, { quantity, unit, size }: Amount): Portion {
   const [defaultPortion] = food.portions;
+  if (unit === 'whole')
+    return findPortion(food, [unit]) ?? selectPortion(food, { quantity: 1, size });
   if (unit) {
     const listedPortion = findPortion(food, [unit, ...(SUBSTITUTE_UNITS.get(unit) ?? [])]);
     const grams = findUnitGrams(food, unit);
@@ -84,8 +85,8 @@ function selectPortion(food: Food, { quantity, unit, size }: Amount): Portion {
 }
 
 function formatQuantity(quantity: number): string {
-  const text = String(Number(quantity.toFixed(2)));
-  return FRACTION_SYMBOLS.get(text) ?? text;
+  const symbol = FRACTION_SYMBOLS.get((quantity % 1).toFixed(2));
+  return symbol ? `${Math.floor(quantity) || ''}${symbol}` : String(Number(quantity.toFixed(2)));
 }
 
 /** Returns what one item of `food` is called: "pancake" for "Pancakes, blueberry". */

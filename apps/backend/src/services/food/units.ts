@@ -54,3 +54,7 @@ export const ABBREVIATED_UNITS = new Set([
   ...GRAMS_PER_MASS_UNIT.keys(),
   ...['ml', 'cl', 'dl', 'l', 'fl oz', 'tbsp', 'tsp'],
 ]);
+
+export function isMeasureUnit(unit: string): boolean {
+  return GRAMS_PER_MASS_UNIT.has(unit) || MILLILITRES_PER_VOLUME_UNIT.has(unit);
+}

@@ -1,4 +1,4 @@
-import { mixNutrients, type Food } from '../food.js';
+import { getSpokenName, mixNutrients, type Food } from '../food.js';
 import { splitIntoWords } from '../text/tokeniser.js';
 import { readCatalogueEntries, readEntryFile, type CatalogueEntry } from './catalogueFiles.js';
 import { TermIndex } from './termIndex.js';
@@ -7,7 +7,8 @@ import type { UsdaTable } from './usdaTable.js';
 function indexEntries(entries: CatalogueEntry[]): TermIndex<CatalogueEntry> {
   const index = new TermIndex<CatalogueEntry>();
   for (const entry of entries) {
-    for (const term of [entry.name, ...entry.aliases]) index.add(splitIntoWords(term), entry);
+    const terms = [entry.name, getSpokenName(entry.name), ...entry.aliases];
+    for (const term of terms) index.add(splitIntoWords(term), entry);
   }
   return index;
 }
@@ -39,6 +40,10 @@ export class Catalogue {
   findFood(words: string[]): Food | undefined {
     const entry = this.entryIndex.find(words);
     return entry && this.resolveEntry(entry);
+  }
+
+  hasTermInOrder(words: string[]): boolean {
+    return this.entryIndex.hasInOrder(words);
   }
 
   /** Returns the food for a term in a data file, which must be a name or an alias. */

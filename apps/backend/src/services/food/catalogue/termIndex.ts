@@ -8,6 +8,10 @@ export class TermIndex<Value> {
     this.valuesBySortedWords.set(words.toSorted().join(' '), value);
   }
 
+  hasInOrder(words: string[]): boolean {
+    return this.valuesByJoinedWords.has(words.join(''));
+  }
+
   find(words: string[]): Value | undefined {
     return (
       this.valuesByJoinedWords.get(words.join('')) ??

@@ -30,11 +30,20 @@ export async function isSupportedImage(photo: Buffer): Promise<boolean> {
   return pixelCount !== null;
 }
 
-/** Returns the upright central square as RGB bytes, or null if `photo` cannot be decoded. */
-export async function decodeSquare(photo: Buffer, sideLength: number): Promise<Uint8Array | null> {
+/**
+ * Returns the centre of the upright photo as a square of RGB bytes, magnified by `zoom`, or null
+ * if `photo` cannot be decoded.
+ */
+export async function decodeSquare(
+  photo: Buffer,
+  sideLength: number,
+  zoom = 1,
+): Promise<Uint8Array | null> {
+  const margin = Math.round((sideLength * (zoom - 1)) / 2);
   try {
     return await sharp(photo, { autoOrient: true, failOn: 'error' })
-      .resize(sideLength, sideLength, { fit: 'cover' })
+      .resize(sideLength + 2 * margin, sideLength + 2 * margin, { fit: 'cover' })
+      .extract({ left: margin, top: margin, width: sideLength, height: sideLength })
       .flatten({ background: 'white' })
       .toColourspace('srgb')
       .raw()

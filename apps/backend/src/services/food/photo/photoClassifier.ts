@@ -8,7 +8,7 @@ export interface Prediction {
   probability: number;
 }
 
-/** Both lists are empty for an image that cannot be decoded. */
+/** A label may occur twice. Both lists are empty for an image that cannot be decoded. */
 export interface PhotoPredictions {
   dishes: Prediction[];
   objects: Prediction[];
@@ -16,6 +16,7 @@ export interface PhotoPredictions {
 
 const DISH_INPUT_SIDE_LENGTH = 192;
 const DISH_PROBABILITY_SCALE = 1 / 256;
+const CLOSE_UP_ZOOM = 4 / 3;
 const OBJECT_INPUT_SIDE_LENGTH = 299;
 const OBJECT_LOGIT_SCALE = 0.075975;
 const MIN_REPORTED_PROBABILITY = 0.0005;
@@ -34,10 +35,10 @@ async function compileClassifier(
   { bytes, labels }: ModelFile,
   sideLength: number,
   toProbabilities: (outputs: number[]) => number[],
-): Promise<(photo: Buffer) => Promise<Prediction[]>> {
+): Promise<(photo: Buffer, zoom?: number) => Promise<Prediction[]>> {
   const model = await loadAndCompile(bytes, { accelerator: 'wasm' });
-  return async (photo) => {
-    const pixels = await decodeSquare(photo, sideLength);
+  return async (photo, zoom) => {
+    const pixels = await decodeSquare(photo, sideLength, zoom);
     if (!pixels) return [];
     const input = new Tensor(new Uint8Array(pixels), [1, sideLength, sideLength, 3]);
     const outputTensors = await model.run(input);
@@ -62,8 +63,12 @@ export async function loadPhotoClassifier(): Promise<(photo: Buffer) => Promise<
     OBJECT_INPUT_SIDE_LENGTH,
     applyObjectSoftmax,
   );
-  return async (photo) => ({
-    dishes: await classifyDish(photo),
-    objects: await classifyObject(photo),
-  });
+  return async (photo) => {
+    // The mean of two views names the dish more often than either alone.
+    const dishes = [...(await classifyDish(photo)), ...(await classifyDish(photo, CLOSE_UP_ZOOM))];
+    return {
+      dishes: dishes.map(({ label, probability }) => ({ label, probability: probability / 2 })),
+      objects: await classifyObject(photo),
+    };
+  };
 }

@@ -1,8 +1,7 @@
 import type { Catalogue } from '../catalogue/catalogue.js';
-import type { Food } from '../food.js';
-import type { Amount } from '../portions.js';
+import { findPortion } from '../portions.js';
 import { parseAmount } from './amountParser.js';
-import type { Clause, Connector } from './clauses.js';
+import type { Clause } from './clauses.js';
 import type { Dictionary } from './dictionary.js';
 import {
   isEmoji,
@@ -11,21 +10,11 @@ import {
   listWords,
   type FoodLexeme,
   type Lexeme,
+  type Lexicon,
 } from './lexer.js';
+import { canModifyDish, type Mention } from './mention.js';
 import type { UsdaSearch } from './usdaSearch.js';
 import type { Vocabulary } from './vocabulary.js';
-
-/** A food as it was typed, before its neighbours affect it. */
-export interface Mention {
-  connector: Connector;
-  food: Food;
-  words: string[];
-  alternatives: Food[];
-  amount: Amount;
-  isPlural: boolean;
-  /** Foods typed directly before a dish, as its fillings or flavours: "tuna" in "tuna wrap". */
-  modifiers: Food[];
-}
 
 export interface ResolvedClause {
   mentions: Mention[];
@@ -33,29 +22,20 @@ export interface ResolvedClause {
   unrecognisedRuns: Lexeme[][];
 }
 
-export interface ResolverSources {
-  catalogue: Catalogue;
-  vocabulary: Vocabulary;
+export interface ResolverSources extends Lexicon {
   dictionary: Dictionary;
   usdaSearch: UsdaSearch;
 }
 
-const FILLING_CATEGORIES = [
-  'meat',
-  'fish',
-  'dairy',
-  'condiments',
-  'vegetables',
-  'fruit',
-  'nuts',
-  'pulses',
-  'grains',
-];
+/** "Whole" is a unit in "a whole pizza" and a descriptor in "milk, whole". */
+function isDescribing(lexeme: Lexeme): boolean {
+  return lexeme.kind === 'descriptor' || (lexeme.kind === 'unit' && lexeme.value === 'whole');
+}
 
 /** Applies a descriptor that stands apart from its food: "boiled large egg", "coke (diet)". */
 function buildMention(lexeme: FoodLexeme, clause: Clause, catalogue: Catalogue): Mention {
   const termWords = listWords([lexeme]);
-  const descriptorWords = listWords(clause.lexemes.filter(({ kind }) => kind === 'descriptor'));
+  const descriptorWords = listWords(clause.lexemes.filter(isDescribing));
   const words =
     [descriptorWords, ...descriptorWords.map((word) => [word])]
       .map((extraWords) => [...extraWords, ...termWords])
@@ -69,14 +49,6 @@ function buildMention(lexeme: FoodLexeme, clause: Clause, catalogue: Catalogue):
     isPlural: isPluralLexeme(lexeme),
     modifiers: [],
   };
-}
-
-/** Returns true if `mention` reads as a filling or flavour of `dish`, and not as a list item. */
-export function canModifyDish(mention: Mention, dish: Mention, sources: ResolverSources): boolean {
-  const categories = sources.catalogue.findBase(dish.words)
-    ? FILLING_CATEGORIES
-    : sources.vocabulary.flavourCategoriesByNoun.get(dish.words.at(-1) ?? '');
-  return !mention.isPlural && Boolean(categories?.includes(mention.food.category));
 }
 
 /** Beside words an emoji is decoration ("latte ☕"). Alone, each one is a portion. */
@@ -134,11 +106,24 @@ function listUnknownRuns({ lexemes }: Clause): Lexeme[][] {
   return runs;
 }
 
-function applyAmount(mentions: Mention[], clause: Clause): Mention[] {
+/** Returns the unit that is part of the food's term, as in "2 chocolate bars" or "a bag of chips". */
+function findTermUnit({ food, words }: Mention, { meanings }: Vocabulary): string | undefined {
+  const units = words
+    .flatMap((word) => meanings.get(word) ?? [])
+    .filter(({ kind }) => kind === 'unit');
+  return findPortion(
+    food,
+    units.map(({ value }) => value),
+  )?.unit;
+}
+
+function applyAmount(mentions: Mention[], clause: Clause, vocabulary: Vocabulary): Mention[] {
   const amount = parseAmount(clause.lexemes);
-  const isTrailing = clause.lexemes[0]?.kind === 'food';
-  const targetMention = isTrailing ? mentions.at(-1) : mentions[0];
-  if (targetMention) targetMention.amount = { ...amount, ...targetMention.amount };
+  const mention = clause.lexemes[0]?.kind === 'food' ? mentions.at(-1) : mentions[0];
+  if (mention) {
+    const termUnit = amount.quantity === undefined ? undefined : findTermUnit(mention, vocabulary);
+    mention.amount = { ...amount, unit: amount.unit ?? termUnit, ...mention.amount };
+  }
   return mentions;
 }
 
@@ -151,9 +136,16 @@ export function resolveClause(clause: Clause, sources: ResolverSources): Resolve
 
   const hasFilling = mentions.some(({ modifiers }) => modifiers.length > 0);
   const usdaMention = needsSearch && !hasFilling && findUsdaMention(clause, sources);
-  if (usdaMention) return { mentions: applyAmount([usdaMention], clause), unrecognisedRuns: [] };
+  if (usdaMention)
+    return {
+      mentions: applyAmount([usdaMention], clause, sources.vocabulary),
+      unrecognisedRuns: [],
+    };
   if (mentions.length > 0 && !endsWithOtherNoun(clause, sources.dictionary)) {
-    return { mentions: applyAmount(mentions, clause), unrecognisedRuns: unknownRuns };
+    return {
+      mentions: applyAmount(mentions, clause, sources.vocabulary),
+      unrecognisedRuns: unknownRuns,
+    };
   }
   const firstIndex = clause.lexemes.findIndex(({ kind }) => kind !== 'filler');
   const lastIndex = clause.lexemes.findLastIndex(({ kind }) => kind !== 'filler');

@@ -1,3 +1,4 @@
+import { isExactUnit } from './amountParser.js';
 import { isFoodLexeme, type Lexeme } from './lexer.js';
 
 /** How a clause relates to the one before it. data/food/words.txt lists the connectors. */
@@ -17,18 +18,18 @@ function isQuantity({ kind }: Lexeme): boolean {
   return kind === 'number' || kind === 'article';
 }
 
-/** Returns true for the "and" of "one and a half", which belongs to the amount. */
+/** Returns true for the "and" of "one and a half eggs" and "an apple and a half". */
 function isInsideNumber(lexemes: Lexeme[], index: number): boolean {
-  const [first, second] = lexemes.slice(index + 1, index + 3);
-  const fraction = first?.kind === 'article' ? second : first;
-  const previousKind = lexemes[index - 1]?.kind;
-  return (
+  const fractionIndex = lexemes[index + 1]?.kind === 'article' ? index + 2 : index + 1;
+  const fraction = lexemes[fractionIndex];
+  const isAndFraction =
     lexemes[index]?.tokens[0]?.text === 'and' &&
-    (previousKind === 'number' || previousKind === 'unit') &&
     fraction?.kind === 'number' &&
-    Number(fraction.value) < 1 &&
-    !lexemes.slice(Math.max(0, index - 3), index).some(isFoodLexeme)
-  );
+    Number(fraction.value) < 1;
+  const followsFood = lexemes.slice(Math.max(0, index - 3), index).some(isNaming);
+  const endsClause = (lexemes[fractionIndex + 1]?.kind ?? 'connector') === 'connector';
+  const followsAmount = ['number', 'unit'].includes(lexemes[index - 1]?.kind ?? '');
+  return isAndFraction && (endsClause || (followsAmount && !followsFood));
 }
 
 function splitAtConnectors(lexemes: Lexeme[]): Clause[] {
@@ -45,18 +46,29 @@ function splitAtConnectors(lexemes: Lexeme[]): Clause[] {
   return clauses;
 }
 
+/** Returns the index at which the next food's words start, or -1 if `lexemes` hold one food. */
+function findSplitIndex(lexemes: Lexeme[]): number {
+  const firstFoodIndex = lexemes.findIndex(isFoodLexeme);
+  const firstQuantityIndex = lexemes.findIndex(isQuantity);
+  const lastFoodIndex = lexemes.findLastIndex(isFoodLexeme);
+  const findIndexAfter = (startIndex: number, predicate: (lexeme: Lexeme) => boolean): number =>
+    lexemes.findIndex(
+      (lexeme, index) => index > startIndex && index <= lastFoodIndex && predicate(lexeme),
+    );
+
+  const unitIndex = firstQuantityIndex + 1;
+  const hasOwnTrailingAmount =
+    firstQuantityIndex > firstFoodIndex &&
+    (lexemes.findLastIndex(isQuantity) > lastFoodIndex ||
+      (lexemes[unitIndex]?.kind === 'unit' && lexemes[unitIndex + 1]?.kind === 'number'));
+  return hasOwnTrailingAmount
+    ? findIndexAfter(firstQuantityIndex, (lexeme) => isFoodLexeme(lexeme) || isQuantity(lexeme))
+    : findIndexAfter(firstFoodIndex, isQuantity);
+}
+
 /** Splits a list without punctuation: "2 eggs 1 toast", or "rice 100g chicken 150g". */
 function splitAtAmounts({ connector, lexemes }: Clause): Clause[] {
-  const firstQuantityIndex = lexemes.findIndex(isQuantity);
-  const firstFoodIndex = lexemes.findIndex(isFoodLexeme);
-  const hasTrailingAmounts =
-    firstQuantityIndex > firstFoodIndex &&
-    lexemes.findLastIndex(isQuantity) > lexemes.findLastIndex(isFoodLexeme);
-  const splitIndex = lexemes.findIndex((lexeme, index) => {
-    if (firstFoodIndex < 0 || index <= firstFoodIndex) return false;
-    if (hasTrailingAmounts) return index > firstQuantityIndex && isFoodLexeme(lexeme);
-    return isQuantity(lexeme) && lexemes.slice(index).some(isFoodLexeme);
-  });
+  const splitIndex = findSplitIndex(lexemes);
   if (splitIndex < 0) return [{ connector, lexemes }];
   return [
     { connector, lexemes: lexemes.slice(0, splitIndex) },
@@ -64,19 +76,46 @@ function splitAtAmounts({ connector, lexemes }: Clause): Clause[] {
   ];
 }
 
-/** Joins a clause that names nothing to the food before it: "eggs, scrambled", "rice (150 g)". */
+function hasKind({ lexemes }: Clause, ...kinds: Lexeme['kind'][]): boolean {
+  return lexemes.some(({ kind }) => kinds.includes(kind));
+}
+
+/** "About 150 g" is a detail of a food. "I had 3" and "for one" are remarks. */
+function isDetail(clause: Clause): boolean {
+  const isAttached = clause.connector === 'separator' || clause.connector === 'with';
+  return isAttached && (hasKind(clause, 'unit') || !hasKind(clause, 'filler'));
+}
+
+/** A second amount fits only as a restatement in brackets, or as a weight or factor of a count. */
+function canTakeDetail(foodClause: Clause, detail: Clause): boolean {
+  if (!hasKind(foodClause, 'number') || !hasKind(detail, 'number')) return true;
+  const isWeightOfCount = detail.lexemes.some(isExactUnit) && !foodClause.lexemes.some(isExactUnit);
+  const isRestatement = detail.connector === 'with' && detail.lexemes.some(isExactUnit);
+  return isWeightOfCount || isRestatement || hasKind(detail, 'times');
+}
+
+/**
+ * Joins a clause that names nothing to the food before it ("eggs, scrambled", "rice (150 g)"), or
+ * to the one after it if it is an amount that opens the text ("150 g: rice"). An amount that fits
+ * no food stays a clause of its own, and is reported as not understood.
+ */
 function attachDetails(clauses: Clause[]): Clause[] {
-  const namingClauses: Clause[] = [];
+  const keptClauses: Clause[] = [];
+  let leadingLexemes: Lexeme[] = [];
   for (const clause of clauses) {
-    const previousClause = namingClauses.at(-1);
+    const previousClause = keptClauses.at(-1);
     if (clause.lexemes.some(isNaming)) {
-      namingClauses.push(clause);
-    } else if (previousClause && clause.connector === 'separator') {
-      const isRemark = clause.lexemes.some(({ kind }) => kind === 'filler');
-      if (!isRemark) previousClause.lexemes.push(...clause.lexemes);
+      const lexemes = clause.lexemes.some(isQuantity) ? [] : leadingLexemes;
+      keptClauses.push({ ...clause, lexemes: [...lexemes, ...clause.lexemes] });
+      leadingLexemes = [];
+    } else if (previousClause && isDetail(clause) && canTakeDetail(previousClause, clause)) {
+      previousClause.lexemes.push(...clause.lexemes);
+    } else if (hasKind(clause, 'unit') && clause.lexemes.some(isQuantity)) {
+      if (previousClause) keptClauses.push(clause);
+      else leadingLexemes = clause.lexemes;
     }
   }
-  return namingClauses;
+  return keptClauses;
 }
 
 export function splitIntoClauses(lexemes: Lexeme[]): Clause[] {

@@ -1,22 +1,15 @@
-import { replaceIngredients, type Food, type Ingredient } from '../food.js';
+import { getMainName, replaceIngredients, type Food, type Ingredient } from '../food.js';
 import { findPortion } from '../portions.js';
-import { canModifyDish, type Mention, type ResolverSources } from './clauseResolver.js';
+import type { Lexicon } from './lexer.js';
+import { buildModifiedName, canModifyDish, hasAmount, type Mention } from './mention.js';
+import { applyExclusions, applyMilkChoices, replaceProtein } from './recipeChanges.js';
 import { splitIntoWords } from './tokeniser.js';
 
 const MAX_FILLING_GRAMS = 70;
-const FILLING_LIST_FORMAT = new Intl.ListFormat('en-GB');
 const MAIN_FILLING_CATEGORIES = new Set(['meat', 'fish', 'dairy', 'condiments']);
 
-function getShortName(food: Food): string {
-  return (food.name.split(',')[0] ?? '').toLowerCase();
-}
-
-function hasAmount({ amount }: Mention): boolean {
-  return amount.quantity !== undefined || amount.unit !== undefined;
-}
-
 /** Returns true if `previous` starts the name of `dish`: "turkey" in "turkey and avocado sandwich". */
-function startsDishName(previous: Mention, dish: Mention, sources: ResolverSources): boolean {
+function startsDishName(previous: Mention, dish: Mention, lexicon: Lexicon): boolean {
   const isJoined =
     dish.connector === 'and' ||
     (dish.modifiers.length > 1 && MAIN_FILLING_CATEGORIES.has(previous.food.category));
@@ -25,29 +18,44 @@ function startsDishName(previous: Mention, dish: Mention, sources: ResolverSourc
     dish.modifiers.length > 0 &&
     !hasAmount(dish) &&
     previous.modifiers.length === 0 &&
+    previous.amount.unit === undefined &&
     previous.connector !== 'with' &&
-    canModifyDish(previous, dish, sources)
+    previous.connector !== 'without' &&
+    canModifyDish(previous, dish, lexicon)
   );
 }
 
-function absorbLeadingIngredients(mentions: Mention[], sources: ResolverSources): Mention[] {
+/** Reads the term "egg sandwich" as a sandwich filled with egg, so that more fillings can join. */
+function splitOffFilling(dish: Mention, { catalogue }: Lexicon): Mention {
+  const words = dish.words.slice(-1);
+  const filling = catalogue.findBase(words) && catalogue.findFood(dish.words.slice(0, -1));
+  return filling ? { ...dish, words, modifiers: [...dish.modifiers, filling] } : dish;
+}
+
+/** Returns `dish` with `previous` as its first modifier, or undefined if they are two foods. */
+function absorbIngredient(previous: Mention, dish: Mention, lexicon: Lexicon): Mention | undefined {
+  const isMainFilling = MAIN_FILLING_CATEGORIES.has(previous.food.category);
+  const openDish = isMainFilling ? splitOffFilling(dish, lexicon) : dish;
+  if (!startsDishName(previous, openDish, lexicon)) return undefined;
+  const { connector, amount, food } = previous;
+  return { ...openDish, connector, amount, modifiers: [food, ...openDish.modifiers] };
+}
+
+/** Works from the end, because a dish's name can hold a list: "bacon, egg and cheese bagel". */
+function absorbLeadingIngredients(mentions: Mention[], lexicon: Lexicon): Mention[] {
   const dishes: Mention[] = [];
-  for (let dish of mentions) {
-    let previous = dishes.at(-1);
-    while (previous && startsDishName(previous, dish, sources)) {
-      const { connector, amount, food } = previous;
-      dish = { ...dish, connector, amount, modifiers: [food, ...dish.modifiers] };
-      dishes.pop();
-      previous = dishes.at(-1);
-    }
-    dishes.push(dish);
+  for (const mention of mentions.toReversed()) {
+    const nextDish = dishes[0];
+    const filledDish = nextDish && absorbIngredient(mention, nextDish, lexicon);
+    if (filledDish) dishes[0] = filledDish;
+    else dishes.unshift(mention);
   }
   return dishes;
 }
 
 /** Returns the unit of `dish` that `food` names: eggs measure an omelette and are no filling. */
 function findIngredientUnit(dish: Mention, food: Food): string | undefined {
-  return findPortion(dish.food, splitIntoWords(getShortName(food)))?.unit;
+  return findPortion(dish.food, splitIntoWords(getMainName(food)))?.unit;
 }
 
 /** Reads "3 egg omelette" and "omelette with 3 eggs" as one omelette of three eggs. */
@@ -79,10 +87,8 @@ function buildFilling(food: Food): Ingredient {
 /** A sandwich gets its fillings. One followed by "with ham" is only its bread. */
 function fillBase(mention: Mention, nextMention: Mention | undefined, base: Food): Mention {
   if (mention.modifiers.length > 0) {
-    const name = `${FILLING_LIST_FORMAT.format(mention.modifiers.map(getShortName))} ${mention.words.join(' ')}`;
     const ingredients = [...base.ingredients, ...mention.modifiers.map(buildFilling)];
-    const capitalisedName = name.charAt(0).toUpperCase() + name.slice(1);
-    return { ...mention, food: replaceIngredients(base, capitalisedName, ingredients) };
+    return { ...mention, food: replaceIngredients(base, buildModifiedName(mention), ingredients) };
   }
   const isFilledNext =
     nextMention?.connector === 'with' && MAIN_FILLING_CATEGORIES.has(nextMention.food.category);
@@ -90,44 +96,14 @@ function fillBase(mention: Mention, nextMention: Mention | undefined, base: Food
   return isFilledNext && isFilledByDefault ? { ...mention, food: base } : mention;
 }
 
-/** Takes the excluded food out of the recipe, if the dish has one that holds it. */
-function removeIngredient(dish: Mention, exclusion: Mention): Mention {
-  const { food } = dish;
-  const ingredients = food.ingredients.filter((ingredient) => {
-    const nameWords = splitIntoWords(ingredient.food.name);
-    const isNamed = exclusion.words.every((word) => nameWords.includes(word));
-    return ingredient.food !== exclusion.food && !isNamed;
-  });
-  if (ingredients.length === 0 || ingredients.length === food.ingredients.length) return dish;
-  const name = `${food.name} without ${exclusion.words.join(' ')}`;
-  return { ...dish, food: replaceIngredients(food, name, ingredients) };
-}
-
-/** "Without milk and sugar" excludes both; in "no sugar and a banana" the banana is eaten. */
-function applyExclusions(mentions: Mention[]): Mention[] {
-  const dishes: Mention[] = [];
-  let isExcluding = false;
-  for (const mention of mentions) {
-    const isTopping =
-      mention.food.category === 'condiments' || findPortion(mention.food, ['topping']);
-    const continuesExclusion = mention.connector === 'and' && !hasAmount(mention) && isTopping;
-    isExcluding = mention.connector === 'without' || (isExcluding && Boolean(continuesExclusion));
-    if (!isExcluding) {
-      dishes.push(mention);
-      continue;
-    }
-    const dish = dishes.pop();
-    if (dish) dishes.push(removeIngredient(dish, mention));
-  }
-  return dishes;
-}
-
-/** Applies fillings and exclusions, and returns the mentions that were eaten. */
-export function composeDishes(mentions: Mention[], sources: ResolverSources): Mention[] {
-  const dishes = applyIngredientUnits(absorbLeadingIngredients(mentions, sources));
+/** Applies fillings, milks and exclusions, and returns the mentions that were eaten. */
+export function composeDishes(mentions: Mention[], lexicon: Lexicon): Mention[] {
+  const dishes = applyIngredientUnits(absorbLeadingIngredients(mentions, lexicon));
   const filledMentions = dishes.map((mention, index) => {
-    const base = sources.catalogue.findBase(mention.words);
-    return base ? fillBase(mention, dishes[index + 1], base) : mention;
+    const base = lexicon.catalogue.findBase(mention.words);
+    return base ? fillBase(mention, dishes[index + 1], base) : replaceProtein(mention);
   });
-  return applyExclusions(filledMentions).filter(({ amount }) => amount.quantity !== 0);
+  return applyExclusions(applyMilkChoices(filledMentions)).filter(
+    ({ amount }) => (amount.quantity ?? 1) > 0,
+  );
 }

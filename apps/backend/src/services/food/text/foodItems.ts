@@ -3,7 +3,7 @@ import type { Food } from '../food.js';
 import { buildFoodCandidate, MAX_ALTERNATIVE_COUNT } from '../foodCandidate.js';
 import { findPortion, isCountUnit, measureAmount, type Amount } from '../portions.js';
 import { ABBREVIATED_UNITS } from '../units.js';
-import type { Mention } from './clauseResolver.js';
+import { hasAmount, type Mention } from './mention.js';
 
 /** "Eggs" without a number. */
 const IMPLIED_PLURAL_QUANTITY = 2;
@@ -23,7 +23,7 @@ function getToppingAmount(food: Food, host: Mention): Amount | undefined {
 /** Fills in an amount that was not typed. `host` is the food that this one came "with". */
 function inferAmount(mention: Mention, host?: Mention): Amount {
   const { food, amount, isPlural } = mention;
-  if (amount.quantity !== undefined || amount.unit !== undefined) return amount;
+  if (hasAmount(mention)) return amount;
   const toppingAmount = host && getToppingAmount(food, host);
   if (toppingAmount) return { ...toppingAmount, size: amount.size };
   const isCounted = isPlural && isCountUnit(food.portions[0].unit);
@@ -40,11 +40,19 @@ function buildItem(mention: Mention, host?: Mention): FoodItem {
   return { ...buildFoodCandidate(mention.food, measuredAmount), alternatives };
 }
 
+/** In "tea, milk, no sugar" the milk goes into the cup. */
+function isPouredIntoCup({ food }: Mention, previous?: Mention): boolean {
+  const isHotDrink =
+    previous?.food.category === 'drinks' && previous.food.portions[0].unit === 'cup';
+  return isHotDrink && food.category === 'dairy' && findPortion(food, ['splash']) !== undefined;
+}
+
 export function buildFoodItems(mentions: Mention[]): FoodItem[] {
   let host: Mention | undefined;
   return mentions.map((mention, index) => {
+    const previous = mentions[index - 1];
     // The host stays for a list of toppings: "porridge with milk, banana and honey".
-    if (mention.connector === 'with') host = mentions[index - 1];
+    if (mention.connector === 'with' || isPouredIntoCup(mention, previous)) host = previous;
     else if (!TOPPING_CATEGORIES.has(mention.food.category)) host = undefined;
     return buildItem(mention, host);
   });

@@ -1,11 +1,17 @@
 import type { Catalogue } from '../catalogue/catalogue.js';
 import type { Food } from '../food.js';
+import { isMeasureUnit } from '../units.js';
 import type { Token } from './tokeniser.js';
 import type { Vocabulary, WordKind } from './vocabulary.js';
 
 export type FoodLexeme = { kind: 'food'; food: Food; tokens: Token[] };
 export type WordLexeme = { kind: WordKind | 'unknown'; value: string; tokens: Token[] };
 export type Lexeme = FoodLexeme | WordLexeme;
+
+export interface Lexicon {
+  catalogue: Catalogue;
+  vocabulary: Vocabulary;
+}
 
 const MAX_TERM_WORD_COUNT = 6;
 
@@ -18,7 +24,7 @@ export function isFoodLexeme(lexeme: Lexeme): lexeme is FoodLexeme {
 }
 
 export function isPluralLexeme({ tokens }: Lexeme): boolean {
-  return tokens.at(-1)?.text !== tokens.at(-1)?.word;
+  return tokens.some(({ text, word }) => text !== word);
 }
 
 export function isEmoji(text: string): boolean {
@@ -39,6 +45,7 @@ function classifyWord(token: Token, { meanings }: Vocabulary): WordLexeme {
   const tokens = [token];
   if (token.number !== undefined) return { kind: 'number', value: String(token.number), tokens };
   if (token.text === ',') return { kind: 'connector', value: 'separator', tokens };
+  if (token.text === '(') return { kind: 'connector', value: 'with', tokens };
   if (token.text.endsWith('%')) return { kind: 'descriptor', value: '', tokens };
   const meaning = meanings.get(token.text) ?? meanings.get(token.word);
   if (meaning) return { ...meaning, tokens };
@@ -46,20 +53,35 @@ function classifyWord(token: Token, { meanings }: Vocabulary): WordLexeme {
   return { kind: isDecoration ? 'filler' : 'unknown', value: '', tokens };
 }
 
+/** Decides between the two readings of a token that is both a food's first word and another word. */
+function isFoodReading(
+  foodLexeme: FoodLexeme,
+  wordLexeme: WordLexeme,
+  followsNumber: boolean,
+  { catalogue, vocabulary }: Lexicon,
+): boolean {
+  const { tokens } = foodLexeme;
+  // "Sweet" is a descriptor, although it is the singular of "sweets".
+  if (tokens.length === 1) return !vocabulary.meanings.has(tokens[0]?.text ?? '');
+  if (wordLexeme.kind !== 'unit' || !followsNumber) return true;
+  // "100 g oats" is no goat and "1 bowl rice" no rice bowl, but "1 pot noodle" is that dish.
+  return !isMeasureUnit(wordLexeme.value) && catalogue.hasTermInOrder(listWords([foodLexeme]));
+}
+
 /** Foods match before connectors, which keeps "mac and cheese" whole. */
-export function classifyTokens(
-  tokens: Token[],
-  catalogue: Catalogue,
-  vocabulary: Vocabulary,
-): Lexeme[] {
+export function classifyTokens(tokens: Token[], lexicon: Lexicon): Lexeme[] {
   const lexemes: Lexeme[] = [];
   let nextIndex = 0;
   for (const [index, token] of tokens.entries()) {
     if (index < nextIndex) continue;
-    const foodLexeme = matchFood(tokens.slice(index, index + MAX_TERM_WORD_COUNT), catalogue);
-    // "Sweet" is a descriptor, although it is also the singular of "sweets".
-    const isVocabularyWord = foodLexeme?.tokens.length === 1 && vocabulary.meanings.has(token.text);
-    const lexeme = foodLexeme && !isVocabularyWord ? foodLexeme : classifyWord(token, vocabulary);
+    const wordLexeme = classifyWord(token, lexicon.vocabulary);
+    const foodLexeme = matchFood(
+      tokens.slice(index, index + MAX_TERM_WORD_COUNT),
+      lexicon.catalogue,
+    );
+    const followsNumber = lexemes.at(-1)?.kind === 'number';
+    const isFood = foodLexeme && isFoodReading(foodLexeme, wordLexeme, followsNumber, lexicon);
+    const lexeme = isFood ? foodLexeme : wordLexeme;
     lexemes.push(lexeme);
     nextIndex = index + lexeme.tokens.length;
   }

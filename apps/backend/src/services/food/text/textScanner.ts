@@ -17,19 +17,24 @@ function buildSpellingCorrector(sources: ResolverSources): SpellingCorrector {
   const foodWords = catalogue.entries.flatMap(({ name, aliases }) =>
     [name, ...aliases].flatMap(splitIntoWords),
   );
+  const isFoodName = (word: string): boolean => catalogue.findFood([word]) !== undefined;
   const isRealWord = (text: string): boolean => {
     const word = singulariseWord(text);
     return (
       dictionary.allWords.has(text) ||
       vocabulary.meanings.has(text) ||
-      catalogue.findFood([word]) !== undefined ||
+      isFoodName(word) ||
       usdaSearch.hasWord(word)
     );
   };
   const otherWords = [...vocabulary.meanings]
     .filter(([word, { kind }]) => kind !== 'number' && word.length > 4)
     .map(([word]) => word);
-  return new SpellingCorrector([...foodWords, ...otherWords], isRealWord);
+  return new SpellingCorrector({
+    targetWords: [...foodWords, ...otherWords],
+    isRealWord,
+    isFoodName,
+  });
 }
 
 function getTypedText(typedText: string, lexemes: Lexeme[]): string {
@@ -51,7 +56,7 @@ export async function loadTextScanner(
 
   return (typedText) => {
     const tokens = tokenise(typedText).map((token) => spellingCorrector.correctToken(token));
-    const clauses = splitIntoClauses(classifyTokens(tokens, catalogue, sources.vocabulary));
+    const clauses = splitIntoClauses(classifyTokens(tokens, sources));
     const resolvedClauses = clauses.map((clause) => resolveClause(clause, sources));
     const mentions = resolvedClauses.flatMap((clause) => clause.mentions);
     return {

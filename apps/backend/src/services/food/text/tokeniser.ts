@@ -14,31 +14,37 @@ export interface Token {
 }
 
 const DECIMAL = String.raw`(?:\d{1,3}(?:,\d{3})+(?!\d)|\d+(?:[.,]\d+)?|(?<![\p{L}.])\.\d+)`;
-/** Clock times, list numbers and stated energies are no amounts. */
-const IGNORED_PATTERNS = [
-  String.raw`\d{1,2}(?:[:.]\d\d)? ?[ap]m\b`,
-  String.raw`\d{1,2}:\d\d`,
-  String.raw`^ *\d{1,2}[.)] `,
-  String.raw`\d+ ?(?:k?cals?|calories)\b`,
-];
+/** Numbers that are no amount of a food. */
+const IGNORED_PATTERNS = Object.values({
+  clockTime: String.raw`\d{1,2}(?:[:.]\d\d)? ?[ap]m\b|\d{1,2}:\d\d`,
+  date: String.raw`\d{4}-\d\d-\d\d|\d\d?[/.]\d\d?[/.]\d{2,4}|\d\d/\d\d|\bday \d+`,
+  listNumber: String.raw`^ *\d{1,2}[.)] `,
+  price: String.raw`\p{Sc} ?${DECIMAL}|${DECIMAL}\p{Sc}`,
+  length: String.raw`\d+[ -]?(?:inch(?:es)?\b|cm\b|["”″])`,
+  otherMeasure: String.raw`${DECIMAL} ?(?:k?cals?|calories|min(?:ute)?s?|hours?|km|miles?|people)\b`,
+  proteinContent: String.raw`\d+ ?g(?= protein (?:bar|shake))`,
+  restatedAmount: String.raw`(?<=\d ?(?:cups?|tbsp|tsp|oz|slices?|scoops?) ?)\([^)]*\)(?= ?\p{L})`,
+});
 const NUMBER_PATTERNS = [
-  String.raw`(?:\d+ )?\d+[/⁄]\d+`,
+  String.raw`(?:\d+[ -])?\d+[/⁄]\d+`,
   String.raw`(?:\d+ ?)?[¼-¾⅐-⅞]`,
   `${DECIMAL}(?:(?: ?[-–] ?| or | to )${DECIMAL})?`,
 ];
 const WORD_PATTERNS = [
   String.raw`${DECIMAL} ?%`,
   String.raw`\bw/(?:o\b|out\b)?`,
-  String.raw`\bfl\.? ?oz\b`,
+  String.raw`\b(?:sugar|fat|gluten|dairy|egg|nut|milk|lactose|alcohol|meat)[ -]free\b`,
+  String.raw`\bfl\.? ?oz\b\.?`,
+  String.raw`(?<!\p{L})(?:tsp|tbsp|oz|lbs?|approx)\.`,
   String.raw`\p{L}[\p{L}\p{M}'’]*`,
-  String.raw`[&×*\p{Extended_Pictographic}]`,
+  String.raw`[&×*(\p{Extended_Pictographic}]`,
 ];
 const TOKEN_PATTERN = new RegExp(
   [
     `(?<ignored>${IGNORED_PATTERNS.join('|')})`,
     String.raw`(?<number>(?:${NUMBER_PATTERNS.join('|')})(?![.,]?\d| ?%))`,
     `(?<word>${WORD_PATTERNS.join('|')})`,
-    String.raw`(?<separator>[,;:.!?+/|()\n•，、])`,
+    String.raw`(?<separator>[,;:.!?+/|)\n•，、])`,
   ].join('|'),
   'gimu',
 );
@@ -62,13 +68,16 @@ function normaliseWord(source: string): string {
   const text = source
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\p{M}'’ ]|\.(?!\d)/gu, '');
+    .replace(/[\p{M}'’ -]|\.(?!\d)/gu, '');
   return ABBREVIATIONS.get(text) ?? text;
 }
 
-/** Reads "1,000" as a thousand, "0,5" as a half, and a range as its middle. */
+/** Reads "1,000" as a thousand, "0,5" as a half, "1-1/2" as 1.5, and a range as its middle. */
 function parseNumber(source: string): number | undefined {
-  const text = source.replace(/(?<!^0),(?=\d{3}(?!\d))/g, '').replaceAll(',', '.');
+  const text = source
+    .replace(/(?<!^0),(?=\d{3}(?!\d))/g, '')
+    .replaceAll(',', '.')
+    .replace(/-(?=\d+\/)/, ' ');
   const [{ quantity = null, quantity2 = null } = {}] = parseIngredient(`${text} items`);
   return quantity === null ? undefined : (quantity + (quantity2 ?? quantity)) / 2;
 }
@@ -92,5 +101,5 @@ export function tokenise(typedText: string): Token[] {
 export function splitIntoWords(term: string): string[] {
   return tokenise(term)
     .map(({ word }) => word)
-    .filter((word) => word !== ',');
+    .filter((word) => word !== ',' && word !== '(');
 }

@@ -13,7 +13,8 @@ const UNUSUAL_FORM_PATTERN =
   /\b(dry(?! heat)|dried|dehydrated|powder|frozen|canned|concentrate|mix|imitation|unprepared|uncooked|low|reduced|fat.free)\b/i;
 const RAW_STAPLE_FOOD_GROUPS = new Set(['0500', '1000', '1300', '1500', '1600', '1700', '2000']);
 const MEASURE_PATTERN =
-  /^1 (?:(?<unit>cup|tbsp|tsp|slice|piece|serving|fillet|medium|large|bar)|(?<item>fruit|egg|cookie|cracker|link|roll|item))\b/;
+  /^1 (?:(?<unit>cup|tbsp|tsp|slice|piece|serving|fillet|medium|large|bar)|(?:fruit|egg|cookie|cracker|link|roll|item))\b/;
+const MAX_USUAL_PORTION_KCAL = 350;
 const DEFAULT_PORTION = { unit: 'serving', grams: 100 };
 
 const singularsByText = new Map<string, string>();
@@ -43,13 +44,21 @@ function getPenalty({ description, foodGroup }: UsdaRow): number {
   );
 }
 
-function buildFood({ description, nutrientsPer100Grams, measures }: UsdaRow): Food {
-  const [firstPortion = DEFAULT_PORTION, ...otherPortions] = measures.flatMap(
-    (measure): Portion[] => {
-      const groups = MEASURE_PATTERN.exec(measure.description)?.groups;
-      return groups ? [{ unit: groups.unit ?? 'piece', grams: measure.grams }] : [];
-    },
+/** A cup of a rich food is no usual portion, so 100 g or a smaller measure goes first. */
+function buildPortions({ measures, nutrientsPer100Grams }: UsdaRow): Food['portions'] {
+  const portions = measures.flatMap(({ description, grams }): Portion[] => {
+    if (/^1 oz\b/.test(description)) return [{ unit: 'serving', grams }];
+    const groups = MEASURE_PATTERN.exec(description)?.groups;
+    return groups ? [{ unit: groups.unit ?? 'piece', grams }] : [];
+  });
+  const usualPortion = portions.find(
+    ({ grams }) => (grams * nutrientsPer100Grams.kcal) / 100 <= MAX_USUAL_PORTION_KCAL,
   );
+  return [usualPortion ?? DEFAULT_PORTION, ...portions];
+}
+
+function buildFood(row: UsdaRow): Food {
+  const { description, nutrientsPer100Grams } = row;
   const name = description
     .replace(CLASS_PREFIX_PATTERN, '')
     .replace(/,? ?\(.*?\)/g, '')
@@ -60,7 +69,7 @@ function buildFood({ description, nutrientsPer100Grams, measures }: UsdaRow): Fo
     name: name.charAt(0).toUpperCase() + name.slice(1),
     category: 'usda',
     nutrientsPer100Grams,
-    portions: [firstPortion, ...otherPortions],
+    portions: buildPortions(row),
     ingredients: [],
   };
 }
@@ -101,7 +110,9 @@ export class UsdaSearch {
       .map((row) => ({ row, penalty: getPenalty(row) }))
       .sort((first, second) => first.penalty - second.penalty)
       .map(({ row }) => buildFood(row));
-    return foods.filter((food, index) => foods.findIndex((f) => f.name === food.name) === index);
+    return foods.filter(
+      (food, index) => foods.findIndex(({ name }) => name === food.name) === index,
+    );
   }
 
   /** Returns true if `word` occurs in any description. */
