@@ -12,6 +12,7 @@ export * from './FormTextField';
 export * from './GradientCard';
 export * from './Icon';
 export * from './IconButton';
+export * from './ItemCard';
 export * from './ListGroup';
 export * from './ListRow';
 export * from './Logo';

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SyncProblemBanner } from '../../components/account/SyncProblemBanner';
+import { JustEndedChallenges } from '../../components/challenges/JustEndedChallenges';
 import { IconButton, Screen, TabHeader, TileRow } from '../../components/common';
 import { FoodTile } from '../../components/food/FoodTile';
 import { TodayHabits } from '../../components/habits/TodayHabits';
@@ -43,6 +44,7 @@ export function TodayScreen(): ReactElement {
       </View>
       <SprintCard />
       <SyncProblemBanner />
+      <JustEndedChallenges />
       <TodayHabits />
       <WaterWidget />
       <TileRow>

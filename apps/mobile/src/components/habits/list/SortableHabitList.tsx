@@ -56,6 +56,7 @@ export function SortableHabitList({
       customHandle
       overDrag="vertical"
       dragActivationDelay={0}
+      dragActivationFailOffset={MIN_TARGET_SIZE}
       activeItemScale={1.03}
       inactiveItemOpacity={0.8}
       itemEntering={null}
