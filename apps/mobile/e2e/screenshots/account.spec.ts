@@ -83,6 +83,10 @@ test('problems on Today', async ({ page, openScene }) => {
   await captureWithText(page, /was archived/, 'today-sync-notice');
 
   await pressButton(page, 'Got it');
+  server.failRequests('PUT /sync', 'clock_mismatch');
+  await page.getByRole('checkbox').first().click();
+  await captureWithText(page, /date looks wrong/, 'today-wrong-clock');
+
   await page.evaluate(() => {
     Storage.prototype.setItem = () => {
       throw new DOMException('Simulated full storage', 'QuotaExceededError');

@@ -10,6 +10,11 @@ test('sign-in and first sync', async ({ page, openScene }) => {
   const codeField = page.getByLabel('Code', { exact: true });
   await captureWithText(page, 'Sign in or create an account', 'sign-in');
 
+  server.failRequests('POST /auth/passkey/options', 'invalid_passkey');
+  await pressButton(page, 'Use a passkey');
+  await captureWithText(page, /Sign in with a code instead/, 'sign-in-passkey-refused');
+
+  await page.reload();
   await page.getByLabel('E-mail address').fill('you@example');
   await pressButton(page, 'Send me a code');
   await captureWithText(page, /^Enter an address/, 'sign-in-invalid');
@@ -86,6 +91,15 @@ test('developer menu, and the paywall without a store', async ({ page, openScene
   await pressButton(page, /^Enter \d{6}$/);
   await openTab(page, 'Profile');
   await pressButton(page, 'Upgrade');
+  await pressButton(page, 'Developer menu');
+  await page.getByRole('radio', { name: 'Failure' }).click();
+  await pressButton(page, 'Close the developer menu');
+  await pressButton(page, 'Get Premium');
+  await captureWithText(page, /couldn’t complete that/, 'paywall-failure');
+
+  await pressButton(page, 'Developer menu');
+  await page.getByRole('radio', { name: 'Success' }).click();
+  await pressButton(page, 'Close the developer menu');
   await pressButton(page, 'Get Premium');
   await pressButton(page, 'Developer menu');
   await pressButton(page, 'Lapse the subscription');
@@ -96,4 +110,11 @@ test('developer menu, and the paywall without a store', async ({ page, openScene
   await page.getByText('Welcome to Premium!').waitFor({ state: 'hidden' });
   await pressButton(page, 'Upgrade');
   await captureWithText(page, /isn’t connected to an app store/, 'paywall-no-store');
+
+  await pressButton(page, 'Continue with the free plan');
+  await pressButton(page, 'Sign out');
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+  await pressButton(page, 'Developer menu');
+  await pressButton(page, 'free@moonlap.test');
+  await page.getByLabel('Today tab').waitFor();
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Plan } from '../../services/billing/billing';
 import { createThemedStyles, RADIUS, SPACING } from '../../theme';
 import { AppText, Touchable } from '../common';
@@ -12,6 +12,7 @@ interface PlanCardProps {
   monthlyPrice: number | undefined;
   isSelected: boolean;
   onSelect(): void;
+  style: StyleProp<ViewStyle>;
 }
 
 export function PlanCard({
@@ -19,6 +20,7 @@ export function PlanCard({
   monthlyPrice,
   isSelected,
   onSelect,
+  style,
 }: PlanCardProps): ReactElement {
   const styles = useStyles();
   const isYearly = plan.period === 'year';
@@ -34,7 +36,7 @@ export function PlanCard({
       aria-checked={isSelected}
       accessibilityLabel={`${title}, ${plan.priceText} a ${plan.period}`}
       onPress={onSelect}
-      style={[styles.card, isSelected && styles.selected]}
+      style={[styles.card, isSelected && styles.selected, style]}
     >
       <View style={styles.titleRow}>
         <AppText weight="bold">{title}</AppText>
@@ -54,7 +56,6 @@ export function PlanCard({
 
 const useStyles = createThemedStyles((colours) => ({
   card: {
-    flex: 1,
     padding: SPACING.md,
     borderRadius: RADIUS.card,
     borderWidth: 2,

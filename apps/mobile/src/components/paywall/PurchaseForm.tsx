@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PurchaseState } from '../../hooks/paywall/usePurchase';
+import { useIsCompact } from '../../hooks/ui/useIsCompact';
 import type { Plan } from '../../services/billing/billing';
 import { SPACING } from '../../theme';
 import { AppText, Button } from '../common';
@@ -14,6 +15,7 @@ export function PurchaseForm({
   plans: Plan[];
   purchase: PurchaseState;
 }): ReactElement {
+  const isCompact = useIsCompact();
   const [selectedId, setSelectedId] = useState<string>();
   const selectedPlan = plans.find(({ id }) => id === selectedId) ?? plans[0];
   const monthlyPrice = plans.find(({ period }) => period === 'month')?.price;
@@ -21,7 +23,11 @@ export function PurchaseForm({
 
   return (
     <>
-      <View role="radiogroup" accessibilityLabel="Plan" style={styles.plans}>
+      <View
+        role="radiogroup"
+        accessibilityLabel="Plan"
+        style={[styles.plans, !isCompact && styles.row]}
+      >
         {plans.map((plan) => (
           <PlanCard
             key={plan.id}
@@ -29,6 +35,7 @@ export function PurchaseForm({
             monthlyPrice={monthlyPrice}
             isSelected={plan === selectedPlan}
             onSelect={() => setSelectedId(plan.id)}
+            style={!isCompact && styles.column}
           />
         ))}
       </View>
@@ -61,7 +68,9 @@ export function PurchaseForm({
 }
 
 const styles = StyleSheet.create({
-  plans: { flexDirection: 'row', gap: SPACING.md },
+  plans: { gap: SPACING.md },
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
   purchase: { gap: SPACING.sm + 2 },
   restore: { marginVertical: -SPACING.md },
 });

@@ -40,10 +40,10 @@ export function useCodeSignIn(email: string): CodeSignIn {
   });
 
   function changeCode(text: string): void {
-    const nextCode = extractCode(text, code);
-    if (isPending || (nextCode === code && text !== '')) {
+    if (isPending) {
       return;
     }
+    const nextCode = extractCode(text, code);
     setCode(nextCode);
     if (remainingSeconds > 0) {
       return;
