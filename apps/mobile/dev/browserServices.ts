@@ -8,12 +8,14 @@ import { createBrowserAudioOutput } from './standIns/browserAudioOutput';
 import { createBrowserCoreServices } from './standIns/browserCoreServices';
 import { browserDateTimePicker } from './standIns/browserDateTimePicker';
 import { browserDocuments } from './standIns/browserDocuments';
+import { followBrowserFontScale } from './standIns/browserFontScale';
 import { browserLocale } from './standIns/browserLocale';
 import { createBrowserNotifier } from './standIns/browserNotifier';
 import { browserPasskeys } from './standIns/browserPasskeys';
 import { FakeBilling } from './standIns/fakeBilling';
 
 function prepareBrowser(): void {
+  followBrowserFontScale();
   // The bottom sheet's text input calls a method that react-native-web has under its older name.
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
   // A text field draws its own focus border.

@@ -11,11 +11,13 @@ import {
 import { createHttpServer } from '../../dev/memoryServer/createHttpServer';
 import { buildFakeClock } from '../../test/fakes/core/fakeClock';
 import { openDevice, setSafeArea } from './device';
+import { setFontScale } from './fontScale';
 
 export const SCENE_EMAIL = 'you@example.com';
 export const SCENE_TODAY = '2027-01-14';
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../../../screenshots');
 const ANIMATION_TIME_MS = 700;
+const RELAYOUT_TIME_MS = 300;
 
 const VARIANTS = {
   light: {
@@ -32,6 +34,12 @@ const VARIANTS = {
     colorScheme: 'light',
     viewport: { width: 320, height: 568 },
     insets: { top: 20, bottom: 0 },
+  },
+  large: {
+    colorScheme: 'light',
+    viewport: { width: 390, height: 844 },
+    insets: { top: 50, bottom: 30 },
+    fontScale: 2,
   },
 } as const;
 
@@ -80,10 +88,11 @@ export const test = base.extend<{ openScene(options?: SceneOptions): Promise<Sce
 });
 
 async function applyVariant(page: Page, variantName: string) {
-  const { colorScheme, viewport, insets } = VARIANTS[variantName];
+  const { colorScheme, viewport, insets, fontScale = 1 } = VARIANTS[variantName];
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize(viewport);
   await setSafeArea(page, insets);
+  await setFontScale(page, fontScale);
 }
 
 /** A click on a sheet that is still sliding in scrolls its clipped container, which a finger cannot. */
@@ -104,4 +113,5 @@ export async function captureScreen(page: Page, name: string) {
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variantName, `${name}.png`) });
   }
   await applyVariant(page, 'light');
+  await page.waitForTimeout(RELAYOUT_TIME_MS);
 }

@@ -39,7 +39,9 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      {icon && <Icon name={icon} colour={isDestructive ? colours.danger : colours.primary} />}
+      {icon && !isCompact && (
+        <Icon name={icon} colour={isDestructive ? colours.danger : colours.primary} />
+      )}
       <View style={styles.titles}>
         <AppText weight="semiBold" colour={isDestructive ? 'danger' : 'text'}>
           {title}

@@ -5,6 +5,7 @@ import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } 
 import { createThemedStyles, RADIUS, SPACING, TEXT_STYLES, useTheme } from '../../theme';
 import { AppText } from './AppText';
 import { FieldError, FieldLabel } from './FieldLabel';
+import { Icon, type IconName } from './Icon';
 import { IsInSheetContext } from './Sheet';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
@@ -12,6 +13,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
   value: string;
   isLabelHidden?: boolean;
   error?: string;
+  icon?: IconName;
   unit?: string;
   /** Shows a counter. Longer text is kept, so that a paste loses nothing; the form reports it. */
   maxGraphemes?: number;
@@ -23,6 +25,7 @@ export function TextField({
   label,
   isLabelHidden,
   error,
+  icon,
   unit,
   maxGraphemes,
   containerStyle,
@@ -51,6 +54,7 @@ export function TextField({
           !!error && styles.invalid,
         ]}
       >
+        {icon && <Icon name={icon} size={18} colour={colours.textSecondary} />}
         <Input
           accessibilityLabel={label}
           placeholderTextColor={colours.textSecondary}

@@ -56,9 +56,7 @@ export const HabitRow = memo(function HabitRow({ habit, isReadOnly }: HabitRowPr
       >
         <EmojiBadge emoji={habit.icon} colour={habit.colour} />
         <View style={styles.texts}>
-          <AppText weight="bold" numberOfLines={2}>
-            {habit.name}
-          </AppText>
+          <AppText weight="bold">{habit.name}</AppText>
           <View style={styles.progress}>
             <WeekDots habit={habit} checkInDates={checkInDates} today={today} />
             <View style={styles.streak}>

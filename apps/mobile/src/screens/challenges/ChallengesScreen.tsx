@@ -64,6 +64,7 @@ export function ChallengesScreen(): ReactElement {
       <TextField
         label="Search challenges"
         isLabelHidden
+        icon="search"
         placeholder="Search"
         value={searchText}
         onChangeText={setSearchText}
