@@ -1,8 +1,10 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import type { Express } from 'express';
 import type { Dependencies } from './dependencies.js';
 import { StartupError } from './errors/startupError.js';
+import { buildHttpServer } from './httpServer.js';
 import { deleteExpiredRows } from './services/cleanup.service.js';
 
 const CLEANUP_INTERVAL_MS = 10 * 60 * 1000;
@@ -29,11 +31,11 @@ async function closeGracefully(httpServer: Server): Promise<void> {
 
 /** Serves `app`, and deletes expired rows at intervals. */
 export async function startServer(
-  app: RequestListener,
+  app: Express,
   dependencies: Dependencies,
   { host, port }: { host: string; port: number },
 ): Promise<RunningServer> {
-  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+  const httpServer = buildHttpServer(app, { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS });
   try {
     await once(httpServer.listen(port, host), 'listening');
   } catch (error) {
