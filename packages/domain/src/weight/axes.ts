@@ -14,7 +14,7 @@ const MAX_SECTION_COUNT = 4;
 /** The fraction of a section that stays free below the lowest point. */
 const BASELINE_MARGIN = 0.25;
 const DAY_STEPS = [1, 2, 3, 7, 14, 21, 28];
-const MONTH_STEPS = [1, 2, 3, 6, 12, 24, 60, 120, 240, 600];
+const MONTH_STEPS = [1, 2, 3, 6, 12, 24, 36, 60, 120, 240, 600];
 const MAX_DAY_COUNT_FOR_DAY_TICKS = 62;
 const MONTHS_PER_YEAR = 12;
 

@@ -50,7 +50,8 @@ describe('listTimeTicks', () => {
 
   it('labels years on an axis of ten years', () => {
     expect(listTimeTicks({ startDate: '2017-01-13', endDate: TODAY }, 3)).toEqual([
-      { date: '2020-01-01', unit: 'year' },
+      { date: '2019-01-01', unit: 'year' },
+      { date: '2022-01-01', unit: 'year' },
       { date: '2025-01-01', unit: 'year' },
     ]);
   });

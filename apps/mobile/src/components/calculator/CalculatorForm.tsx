@@ -39,6 +39,8 @@ interface CalculatorFormProps {
 export function CalculatorForm({ target, latestKg, onSubmit }: CalculatorFormProps): ReactElement {
   const isCompact = useIsCompact();
   const { control, handleSubmit, formState } = useCalculatorForm(target, latestKg);
+  const pairStyle = [styles.pair, !isCompact && styles.row];
+  const columnStyle = !isCompact && styles.column;
   useDraftGuard(formState.isDirty);
 
   // On a small screen the invalid field may be scrolled out of view.
@@ -70,15 +72,15 @@ export function CalculatorForm({ target, latestKg, onSubmit }: CalculatorFormPro
           </LabelledField>
         )}
       />
-      <View style={[styles.numbers, !isCompact && styles.row]}>
-        <FormTextField
-          control={control}
-          name="age"
-          label="Age"
-          keyboardType="number-pad"
-          selectTextOnFocus
-          containerStyle={!isCompact && styles.ageField}
-        />
+      <FormTextField
+        control={control}
+        name="age"
+        label="Age"
+        keyboardType="number-pad"
+        selectTextOnFocus
+        unit="years"
+      />
+      <View style={pairStyle}>
         <FormTextField
           control={control}
           name="heightCm"
@@ -87,7 +89,7 @@ export function CalculatorForm({ target, latestKg, onSubmit }: CalculatorFormPro
           unit="cm"
           keyboardType="number-pad"
           selectTextOnFocus
-          containerStyle={!isCompact && styles.unitField}
+          containerStyle={columnStyle}
         />
         <FormTextField
           control={control}
@@ -97,7 +99,7 @@ export function CalculatorForm({ target, latestKg, onSubmit }: CalculatorFormPro
           unit="kg"
           keyboardType="decimal-pad"
           selectTextOnFocus
-          containerStyle={!isCompact && styles.unitField}
+          containerStyle={columnStyle}
         />
       </View>
       <LabelledField label="Activity level">
@@ -136,8 +138,7 @@ function LabelledField({ label, children }: PropsWithChildren<{ label: string }>
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.sm - 2 },
-  numbers: { gap: SPACING.sm },
+  pair: { gap: SPACING.md },
   row: { flexDirection: 'row' },
-  ageField: { flex: 3 },
-  unitField: { flex: 4 },
+  column: { flex: 1 },
 });

@@ -83,7 +83,7 @@ function StreakRow({
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm - 2 },
   row: { minHeight: MIN_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  progress: { flex: 1, gap: 5 },
+  progress: { flex: 1, gap: 5, paddingVertical: SPACING.xs },
   texts: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
   name: { flex: 1 },
 });

@@ -62,6 +62,8 @@ export function WeightChart({
     spacing: (offsets[index + 1] ?? plotWidth) - offsets[index]!,
     hideDataPoint: index !== selection.index,
   }));
+  // The library ends the shaded area by the chart's own `spacing`, ignoring that of the points.
+  const meanSpacing = (offsets.at(-1)! - offsets[0]!) / Math.max(1, offsets.length - 1);
   const weightLabels = Array.from({ length: sectionCount + 1 }, (_, index) =>
     formatter.formatNumber(minKg + index * stepKg, 1),
   );
@@ -85,10 +87,11 @@ export function WeightChart({
         data={data}
         height={height}
         initialSpacing={offsets[0]}
+        spacing={meanSpacing}
         maxValue={sectionCount * stepKg}
         noOfSections={sectionCount}
         yAxisLabelTexts={weightLabels}
-        yAxisExtraHeight={SPACING.lg}
+        yAxisExtraHeight={SPACING.xl}
         color={colours.primary}
         thickness={2.5}
         strokeLinecap="round"

@@ -19,6 +19,7 @@ export function WeightHistory({ entries }: { entries: readonly WeightEntry[] }):
     <>
       <FlatList
         data={newestFirst}
+        windowSize={5}
         contentContainerStyle={[contentStyle, styles.content]}
         ListHeaderComponent={
           <View style={styles.header}>
