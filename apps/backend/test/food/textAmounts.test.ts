@@ -43,6 +43,7 @@ describe('the amount of one food', () => {
     ['a pint of lager', '1 pint', 568],
     ['12 inch pizza', '1 serving', 300],
     ['$5 hot dog', '1 hot dog', 110],
+    ['L: soup', '1 bowl', 350],
     ['8:30 banana', '1 medium', 118],
     ['🌮🌮', '2 tacos', 200],
   ])('reads "%s" as %s', (text, portion, weightGrams) => {

@@ -65,7 +65,9 @@ function listCatalogueMentions(clause: Clause, sources: ResolverSources): Mentio
     const previousMention = mentions.at(-1);
     if (previousMention?.food !== mention.food) {
       const keptIndex = mentions.findLastIndex((other) => !canModifyDish(other, mention, sources));
-      const modifiers = mentions.splice(keptIndex + 1).map(({ food }) => food);
+      const modifiers = mentions
+        .splice(keptIndex + 1)
+        .flatMap((other) => [...other.modifiers, other.food]);
       const connector = mentions.length > 0 ? 'and' : clause.connector;
       mentions.push({ ...mention, connector, modifiers });
     } else if (isEmoji(mention.words.join(''))) {

@@ -41,14 +41,16 @@ function matchFood(tokens: Token[], catalogue: Catalogue): FoodLexeme | undefine
   return undefined;
 }
 
-function classifyWord(token: Token, { meanings }: Vocabulary): WordLexeme {
+function classifyWord(token: Token, followsNumber: boolean, { meanings }: Vocabulary): WordLexeme {
   const tokens = [token];
   if (token.number !== undefined) return { kind: 'number', value: String(token.number), tokens };
   if (token.text === ',') return { kind: 'connector', value: 'separator', tokens };
   if (token.text === '(') return { kind: 'connector', value: 'with', tokens };
   if (token.text.endsWith('%')) return { kind: 'descriptor', value: '', tokens };
   const meaning = meanings.get(token.text) ?? meanings.get(token.word);
-  if (meaning) return { ...meaning, tokens };
+  // Without a number, as in "L: soup", a single letter is no unit.
+  const isStrayLetter = meaning?.kind === 'unit' && token.text.length === 1 && !followsNumber;
+  if (meaning && !isStrayLetter) return { ...meaning, tokens };
   const isDecoration = token.text.length === 1 || isEmoji(token.text);
   return { kind: isDecoration ? 'filler' : 'unknown', value: '', tokens };
 }
@@ -74,12 +76,12 @@ export function classifyTokens(tokens: Token[], lexicon: Lexicon): Lexeme[] {
   let nextIndex = 0;
   for (const [index, token] of tokens.entries()) {
     if (index < nextIndex) continue;
-    const wordLexeme = classifyWord(token, lexicon.vocabulary);
+    const followsNumber = lexemes.at(-1)?.kind === 'number';
+    const wordLexeme = classifyWord(token, followsNumber, lexicon.vocabulary);
     const foodLexeme = matchFood(
       tokens.slice(index, index + MAX_TERM_WORD_COUNT),
       lexicon.catalogue,
     );
-    const followsNumber = lexemes.at(-1)?.kind === 'number';
     const isFood = foodLexeme && isFoodReading(foodLexeme, wordLexeme, followsNumber, lexicon);
     const lexeme = isFood ? foodLexeme : wordLexeme;
     lexemes.push(lexeme);

@@ -17,7 +17,7 @@ export interface Mention {
 }
 
 const MEAL_INGREDIENT_CATEGORIES = ['meat', 'fish', 'dairy', 'vegetables', 'pulses', 'condiments'];
-const FILLING_CATEGORIES = [...MEAL_INGREDIENT_CATEGORIES, 'fruit', 'nuts', 'grains'];
+const FILLING_CATEGORIES = [...MEAL_INGREDIENT_CATEGORIES, 'fruit', 'nuts', 'grains', 'salads'];
 /** The catalogue files of cooked dishes. */
 const MEAL_CATEGORIES = [
   'americas',

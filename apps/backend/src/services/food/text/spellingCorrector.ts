@@ -29,8 +29,8 @@ export interface SpellingRules {
   /** The singular words that a typo may become. */
   targetWords: string[];
   isRealWord(text: string): boolean;
-  /** Among equally close targets, one that names a food by itself wins. */
-  isFoodName(word: string): boolean;
+  /** Among equally close targets, the one with the highest score wins. */
+  scoreTarget(word: string): number;
 }
 
 /** Corrects typos towards food words. A real word is never changed: "paper" is not "pepper". */
@@ -49,7 +49,10 @@ export class SpellingCorrector {
     if (isKnown || !CORRECTABLE_PATTERN.test(text)) return token;
     // People rarely mistype a first letter.
     const candidates = this.listCandidates(token).filter((candidate) => candidate[0] === text[0]);
-    const correctedWord = candidates.find(this.rules.isFoodName) ?? candidates[0];
+    const { scoreTarget } = this.rules;
+    const [correctedWord] = candidates.sort(
+      (first, second) => scoreTarget(second) - scoreTarget(first),
+    );
     if (!correctedWord) return token;
     const isPlural = text !== word && !correctedWord.endsWith('s');
     return { ...token, word: correctedWord, text: isPlural ? `${correctedWord}s` : correctedWord };

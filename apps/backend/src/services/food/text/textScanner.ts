@@ -27,13 +27,15 @@ function buildSpellingCorrector(sources: ResolverSources): SpellingCorrector {
       usdaSearch.hasWord(word)
     );
   };
+  const scoreTarget = (word: string): number =>
+    2 * Number(dictionary.allWords.has(word)) + Number(isFoodName(word));
   const otherWords = [...vocabulary.meanings]
     .filter(([word, { kind }]) => kind !== 'number' && word.length > 4)
     .map(([word]) => word);
   return new SpellingCorrector({
     targetWords: [...foodWords, ...otherWords],
     isRealWord,
-    isFoodName,
+    scoreTarget,
   });
 }
 
