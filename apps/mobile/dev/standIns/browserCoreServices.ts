@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create as createHttpClient } from 'axios';
 import { randomUUID } from 'expo-crypto';
 import { deviceAppLifecycle } from '../../src/services/appLifecycle/deviceAppLifecycle';
@@ -6,6 +5,7 @@ import type { Connectivity } from '../../src/services/connectivity/connectivity'
 import type { CoreServices } from '../../src/services/coreServices';
 import type { TokenStorage } from '../../src/services/tokenStorage/tokenStorage';
 import { readBrowserSettings } from '../browserSettings';
+import { browserKeyValueStorage } from './browserKeyValueStorage';
 
 const TOKEN_KEY = 'moonlap-dev-token';
 
@@ -34,7 +34,7 @@ export function createBrowserCoreServices(defaultApiUrl: string): CoreServices {
     connectivity: browserConnectivity,
     generateUuid: randomUUID,
     httpClient: createHttpClient({ baseURL: apiUrl }),
-    keyValueStorage: AsyncStorage,
+    keyValueStorage: browserKeyValueStorage,
     tokenStorage: browserTokenStorage,
   };
 }

@@ -2,6 +2,7 @@ import { createApiClient } from '@moonlap/api-client';
 import { expect, type Page } from '@playwright/test';
 import { openTab, pressButton } from '../support/device';
 import { test } from '../support/flowTest';
+import { readStoredText } from '../support/storage';
 
 async function addVirtualAuthenticator(page: Page) {
   const devTools = await page.context().newCDPSession(page);
@@ -72,9 +73,7 @@ test('deleting the account clears the server and the phone, and ends every sessi
   await pressButton(page, 'Delete everything');
 
   await expect(page.getByText('Sign in or create an account')).toBeVisible();
-  await expect
-    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
-    .not.toMatch(/Morning run|leaving@|token/);
+  await expect.poll(() => readStoredText(page)).not.toMatch(/Morning run|leaving@|token/);
   await expect(otherDeviceApi.getAccount()).rejects.toMatchObject({ code: 'unauthorized' });
   const newAccountApi = createApiClient(backend.httpClient, await backend.signIn(email));
   expect((await newAccountApi.pullChanges(0)).changes).toEqual([]);

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { openTab, pressButton } from '../support/device';
 import { test } from '../support/flowTest';
+import { readStoredText } from '../support/storage';
 
 const DAY_1 = '2027-01-03T09:00:00Z';
 const DAY_12 = '2027-01-14T20:00:00Z';
@@ -57,10 +58,7 @@ test('a whole cycle: setup, logs, reflection, a restart, Finish, the PDF and the
     for (const [question, answer] of Object.entries(ANSWERS)) {
       await page.getByLabel(question).fill(answer);
     }
-    await page.waitForFunction(
-      (answer) => JSON.stringify(localStorage).includes(answer),
-      ANSWERS['What will you change?'],
-    );
+    await expect.poll(() => readStoredText(page)).toContain(ANSWERS['What will you change?']);
     await restartApp();
     await openTab(page, 'Sprint');
     for (const [question, answer] of Object.entries(ANSWERS)) {

@@ -2,6 +2,7 @@ import { buildHabit, buildHabitId } from '../../../../packages/domain/test/build
 import { captureWithText } from '../support/captureWithText';
 import { openTab, pressButton } from '../support/device';
 import { SCENE_EMAIL, test } from '../support/sceneTest';
+import { failStorageWrites } from '../support/storage';
 import { habitRecords, habits } from './records/habits';
 
 test('paywall', async ({ page, openScene }) => {
@@ -87,11 +88,7 @@ test('problems on Today', async ({ page, openScene }) => {
   await page.getByRole('checkbox').first().click();
   await captureWithText(page, /date looks wrong/, 'today-wrong-clock');
 
-  await page.evaluate(() => {
-    Storage.prototype.setItem = () => {
-      throw new DOMException('Simulated full storage', 'QuotaExceededError');
-    };
-  });
+  await failStorageWrites(page);
   await page.getByRole('checkbox').first().click();
   await captureWithText(page, /can’t save to this phone/, 'today-storage-full');
 });

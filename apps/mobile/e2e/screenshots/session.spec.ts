@@ -3,6 +3,7 @@ import { FORMAT_VERSION_KEY } from '../../src/store/storageKeys';
 import { captureWithText } from '../support/captureWithText';
 import { openTab, pressButton } from '../support/device';
 import { captureScreen, SCENE_EMAIL, test } from '../support/sceneTest';
+import { failStorageReads, writeStoredValue } from '../support/storage';
 import { habitRecords } from './records/habits';
 
 test('sign-in and first sync', async ({ page, openScene }) => {
@@ -54,18 +55,12 @@ test('sign-in and first sync', async ({ page, openScene }) => {
 
 test('storage errors', async ({ page, openScene }) => {
   await openScene({ isSignedOut: true });
-  await page.evaluate((key) => localStorage.setItem(key, '999'), FORMAT_VERSION_KEY);
+  await page.getByLabel('E-mail address').waitFor();
+  await writeStoredValue(page, FORMAT_VERSION_KEY, '999');
   await page.reload();
   await captureWithText(page, 'Moonlap needs an update', 'storage-newer-format');
 
-  await page.addInitScript((failingKey) => {
-    Storage.prototype.getItem = function (key) {
-      if (key === failingKey) {
-        throw new Error('Simulated unreadable storage');
-      }
-      return this[key] ?? null;
-    };
-  }, FORMAT_VERSION_KEY);
+  await failStorageReads(page, FORMAT_VERSION_KEY);
   await page.reload();
   await captureWithText(page, 'We couldn’t open your data', 'storage-unreadable');
 });

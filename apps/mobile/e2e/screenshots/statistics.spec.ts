@@ -8,6 +8,7 @@ import { buildWeightEntry } from '../../../../packages/domain/test/builders/weig
 import { HABIT_COLOURS } from '../../src/theme/tokens';
 import { openTab, pressButton } from '../support/device';
 import { captureScreen, SCENE_TODAY, test } from '../support/sceneTest';
+import { failStorageReads } from '../support/storage';
 import { checkIns, habitRecords, habits } from './records/habits';
 
 test('statistics on Premium', async ({ page, openScene }) => {
@@ -44,15 +45,7 @@ test('statistics while the history loads', async ({ page, openScene }) => {
     ...habitRecords,
     weightEntries: [buildWeightEntry('2026-07-06', 80)],
   });
-  await page.addInitScript(() => {
-    const { getItem } = Storage.prototype;
-    Storage.prototype.getItem = function (key) {
-      if (key.includes('/weightEntries/')) {
-        throw new Error(`Injected read failure for key ${key}`);
-      }
-      return getItem.call(this, key);
-    };
-  });
+  await failStorageReads(page, '/weightEntries/');
   await restartApp();
   await openTab(page, 'Statistics');
   await captureScreen(page, 'statistics-loading');

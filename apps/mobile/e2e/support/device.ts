@@ -1,6 +1,7 @@
 import type { Session } from '@moonlap/api-client';
 import type { Page } from '@playwright/test';
 import { BROWSER_SETTINGS_KEY, type BrowserSettings } from '../../dev/browserSettings';
+import { waitForStoredWrites } from './storage';
 
 const OFFLINE_KEY = 'moonlap-e2e-offline';
 
@@ -77,6 +78,7 @@ export async function openDevice(page: Page, { apiUrl, session, now }: DeviceOpt
           [BROWSER_SETTINGS_KEY, getClockOffset(at)] as const,
         );
       }
+      await waitForStoredWrites(page);
       await page.reload();
     },
   };
