@@ -5,6 +5,7 @@ import { deviceKeepAwake } from '../src/services/keepAwake/deviceKeepAwake';
 import { readBrowserSettings, updateBrowserSettings } from './browserSettings';
 import { browserAppearance } from './standIns/browserAppearance';
 import { createBrowserAudioOutput } from './standIns/browserAudioOutput';
+import { browserCamera } from './standIns/browserCamera';
 import { createBrowserCoreServices } from './standIns/browserCoreServices';
 import { browserDateTimePicker } from './standIns/browserDateTimePicker';
 import { browserDocuments } from './standIns/browserDocuments';
@@ -31,6 +32,7 @@ export function createBrowserServices(apiUrl: string): AppServices {
     appearance: browserAppearance,
     audio: createBrowserAudioOutput(),
     billing: new FakeBilling(coreServices.clock, coreServices.keyValueStorage),
+    camera: browserCamera,
     crashReporter: { reportError: (error) => console.error(error) },
     dateTimePicker: browserDateTimePicker,
     documents: browserDocuments,

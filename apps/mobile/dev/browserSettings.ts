@@ -7,6 +7,7 @@ export const BROWSER_SETTINGS_KEY = 'moonlap-dev-settings';
 export interface BrowserSettings {
   apiUrl?: string;
   clockOffsetMs?: number;
+  isCameraDenied?: boolean;
   isMenuHidden?: boolean;
   notificationPermission?: NotificationPermission;
   /** Started once, at the next launch, in place of signing in. */

@@ -1,6 +1,7 @@
 import type { NativeAppearance } from './appearance/appearance';
 import type { AudioOutput } from './audio/audioOutput';
 import type { Billing } from './billing/billing';
+import type { Camera } from './camera/camera';
 import type { CoreServices } from './coreServices';
 import type { CrashReporter } from './crashReporter/crashReporter';
 import type { DateTimePicker } from './dateTimePicker/dateTimePicker';
@@ -17,6 +18,7 @@ export interface AppServices extends CoreServices {
   appearance: NativeAppearance;
   audio: AudioOutput;
   billing: Billing;
+  camera: Camera;
   crashReporter: CrashReporter;
   dateTimePicker: DateTimePicker;
   documents: Documents;

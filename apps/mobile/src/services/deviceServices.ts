@@ -7,6 +7,7 @@ import type { AppServices } from './appServices';
 import { deviceAppearance } from './appearance/deviceAppearance';
 import { createDeviceAudioOutput } from './audio/deviceAudioOutput';
 import { unconnectedBilling } from './billing/unconnectedBilling';
+import { deviceCamera } from './camera/deviceCamera';
 import { deviceClock } from './clock/clock';
 import { deviceConnectivity } from './connectivity/deviceConnectivity';
 import { createSentryCrashReporter } from './crashReporter/sentryCrashReporter';
@@ -30,6 +31,7 @@ export function createDeviceServices({ apiUrl, sentryDsn }: DeviceConfig): AppSe
     appearance: deviceAppearance,
     audio: createDeviceAudioOutput(),
     billing: unconnectedBilling,
+    camera: deviceCamera,
     clock: deviceClock,
     connectivity: deviceConnectivity,
     crashReporter: createSentryCrashReporter(sentryDsn),

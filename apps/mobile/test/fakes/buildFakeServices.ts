@@ -2,6 +2,7 @@ import { FakeBilling } from '../../dev/standIns/fakeBilling';
 import { buildFakeCoreServices, type FakeCoreServicesOptions } from './core/buildFakeCoreServices';
 import { buildFakeKeyValueStorage } from './core/fakeKeyValueStorage';
 import { createFakeAudioOutput } from './fakeAudioOutput';
+import { createFakeCamera } from './fakeCamera';
 import { fakeDateTimePicker } from './fakeDateTimePicker';
 import { createFakeDocuments } from './fakeDocuments';
 import { createFakeNotifier } from './fakeNotifier';
@@ -14,6 +15,7 @@ export function buildFakeServices(options: FakeCoreServicesOptions) {
     appearance: { setColourScheme: jest.fn(), setBackgroundColour: jest.fn() },
     audio: createFakeAudioOutput(),
     billing: new FakeBilling(coreServices.clock, buildFakeKeyValueStorage()),
+    camera: createFakeCamera(),
     crashReporter: { reportError: jest.fn() },
     dateTimePicker: fakeDateTimePicker,
     documents: createFakeDocuments(),
