@@ -1,5 +1,6 @@
 export * from './challenges';
 export * from './common';
+export * from './food';
 export * from './habits';
 export * from './meditation';
 export * from './nutrition';
