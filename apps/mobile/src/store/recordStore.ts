@@ -1,4 +1,4 @@
-import type { CollectionName, RecordOf } from '@moonlap/api-client';
+import type { CollectionName, RecordChange, RecordOf } from '@moonlap/api-client';
 import type { Clock } from '../services/clock/clock';
 import type { CheckInDates, CheckInDatesByHabit } from './checkInDateIndex';
 import { buildEntry, getNextTimestamp } from './entry';
@@ -25,6 +25,11 @@ export interface RecordStore {
   saveRecord<Name extends CollectionName>(collection: Name, record: RecordDraft<Name>): void;
   /** Saves many records with one notification. */
   saveRecords(writes: readonly RecordWrite[]): void;
+  /**
+   * Adds imported records, skipping those that exist or were deleted. Each keeps its `updatedAt`,
+   * so it loses to a later edit that this device has not pulled. History must be loaded.
+   */
+  addMissingRecords(changes: readonly RecordChange[]): void;
   deleteRecord(collection: CollectionName, id: string): void;
   /** Stores a record that another route returned, such as the habit of a joined challenge. */
   applyServerRecord<Name extends CollectionName>(collection: Name, record: RecordOf<Name>): void;
@@ -58,6 +63,16 @@ export function createRecordStore(database: LocalDatabase, clock: Clock): Record
     entries.publishChanges();
   }
 
+  function addMissingRecords(changes: readonly RecordChange[]): void {
+    assertFirstPullComplete();
+    for (const { collection, record } of changes) {
+      if (!entries.getEntry(collection, record.id)) {
+        entries.putEntry(buildEntry(collection, { record }, true));
+      }
+    }
+    entries.publishChanges();
+  }
+
   function deleteRecord(collection: CollectionName, id: string): void {
     assertFirstPullComplete();
     const previous = entries.getEntry(collection, id);
@@ -79,6 +94,7 @@ export function createRecordStore(database: LocalDatabase, clock: Clock): Record
     isDeleted: (collection, id) => entries.isDeleted(collection, id),
     saveRecord: (collection, record) => saveRecords([{ collection, record } as RecordWrite]),
     saveRecords,
+    addMissingRecords,
     deleteRecord,
     applyServerRecord(collection, record) {
       const current = entries.getEntry(collection, record.id);
