@@ -9,7 +9,7 @@ import { FeedbackQueueHost } from '../components/feedback/FeedbackQueueHost';
 import { OverlayLayers } from '../components/overlays/OverlayLayers';
 import { PaywallHost } from '../components/paywall/PaywallHost';
 import { ReminderHost } from '../components/reminders/ReminderHost';
-import { LogTimeOfferHost } from '../components/sprint/LogTimeOfferHost';
+import { SprintHost } from '../components/sprint/SprintHost';
 import { CheckInEventsProvider } from '../hooks/habits/useCheckInEvents';
 import { useTemporaryFileCleanup } from '../hooks/useTemporaryFileCleanup';
 import { useTheme, type Theme } from '../theme';
@@ -36,7 +36,7 @@ export function SignedInApp(): ReactElement {
         <OverlayLayers>
           <RootNavigator />
           <FeedbackQueueHost />
-          <LogTimeOfferHost />
+          <SprintHost />
           <PasskeyOfferHost />
           <PaywallHost />
           <ReminderHost />

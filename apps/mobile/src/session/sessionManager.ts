@@ -120,17 +120,11 @@ export class SessionManager {
   /** Ends the session and erases everything, after the account was deleted on the server. */
   async clearAccount(): Promise<void> {
     const { account } = this.state.getState();
-    if (account) {
-      return this.endSession(account, 'erasing');
+    await (account ? this.endSession(account, 'erasing') : this.eraseEndedSession());
+    const { session } = this.state.getState();
+    if (session.status === 'signedOut') {
+      this.state.setState({ session: { ...session, isAccountDeleted: true } });
     }
-    // Another request met the deleted account's 401 first, which kept the data.
-    await this.enqueueOperation(async () => {
-      const { storedSession } = await this.storage.readLaunchData();
-      if (storedSession && this.hasStatus('signedOut')) {
-        this.state.setState({ session: buildSignedOutState(undefined) });
-        await this.persistSessionEnd({ ...storedSession, status: 'erasing' });
-      }
-    });
   }
 
   /** Repeats the launch after a storage error, and otherwise syncs. */
@@ -230,6 +224,17 @@ export class SessionManager {
     if (nextSession && !shallow(nextSession, session)) {
       this.state.setState({ session: nextSession });
     }
+  }
+
+  /** Another request met the deleted account's 401 first, which kept the data. */
+  private eraseEndedSession(): Promise<void> {
+    return this.enqueueOperation(async () => {
+      const { storedSession } = await this.storage.readLaunchData();
+      if (storedSession && this.hasStatus('signedOut')) {
+        this.state.setState({ session: buildSignedOutState(undefined) });
+        await this.persistSessionEnd({ ...storedSession, status: 'erasing' });
+      }
+    });
   }
 
   private async endSession(account: Account, status: EndStatus): Promise<void> {

@@ -8,6 +8,8 @@ export type SessionState =
       hasExpired: boolean;
       /** The address of the account whose data is still on the phone, if any. */
       lastEmail: string | null;
+      /** Set once `clearAccount` has finished, until the next sign-in or launch. */
+      isAccountDeleted?: true;
     }
   | { status: 'firstSync'; /** From 0 to 1. */ progress: number; error: SyncFailure | null }
   | {
