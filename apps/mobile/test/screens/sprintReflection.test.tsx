@@ -115,6 +115,18 @@ it('stays open after day 28', async () => {
   expect(await screen.findByText('Your reward is waiting')).toBeOnTheScreen();
 });
 
+it('stores the status reflection on day 22, without a visit to the Sprint tab', async () => {
+  const { resumeAt, getSyncedRecords } = await renderApp({
+    now: '2027-01-21T23:50:00',
+    sprints: [sprint],
+  });
+  expect(await getSyncedRecords('sprints')).toMatchObject([{ status: 'action' }]);
+
+  await resumeAt('2027-01-22T07:00:00');
+
+  expect(await getSyncedRecords('sprints')).toMatchObject([{ status: 'reflection' }]);
+});
+
 it('never overwrites a sprint that another device finished', async () => {
   const { user, server, setOnline, resumeAt, getSyncedRecords } = await renderApp({
     now: '2027-01-21T12:00:00',

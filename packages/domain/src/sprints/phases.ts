@@ -21,10 +21,7 @@ export function isSprintRunning({ status }: Pick<Sprint, 'status'>): boolean {
   return status === 'action' || status === 'reflection';
 }
 
-/**
- * The phase of a running sprint follows from the date and is never stored: an automatic write from
- * a device that has not synced would replace a sprint that another device has finished.
- */
+/** The phase of a running sprint follows from the date, whether `status` is `action` or `reflection`. */
 export function getSprintPhase(
   { status, startDate }: Pick<Sprint, 'status' | 'startDate'>,
   today: LocalDate,

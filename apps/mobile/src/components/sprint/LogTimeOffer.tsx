@@ -3,17 +3,11 @@ import { getSprintPhase, SPHERE_NAMES } from '@moonlap/domain';
 import { useState, type ReactElement } from 'react';
 import { useGetToday } from '../../hooks/data/useGetToday';
 import { useCheckInEvents } from '../../hooks/habits/useCheckInEvents';
-import { useCurrentSprint } from '../../hooks/sprint/useCurrentSprint';
 import { useOverlays } from '../../hooks/ui/useOverlays';
 import { LogTimeSheet } from './LogTimeSheet';
 
 /** During the action days, follows a check-in with an offer to log time for the habit's sphere. */
-export function LogTimeOfferHost(): ReactElement | null {
-  const sprint = useCurrentSprint();
-  return sprint ? <LogTimeOffer key={sprint.id} sprint={sprint} /> : null;
-}
-
-function LogTimeOffer({ sprint }: { sprint: Sprint }): ReactElement | null {
+export function LogTimeOffer({ sprint }: { sprint: Sprint }): ReactElement | null {
   const getToday = useGetToday();
   const { showToast } = useOverlays();
   const [acceptedSphere, setAcceptedSphere] = useState<Sphere | null>(null);
