@@ -14,8 +14,3 @@ export const BREATH_PHASE_NAMES: Record<BreathPhase, string> = {
   hold: 'Hold',
   exhale: 'Exhale',
 };
-
-/** Returns "7:05" for 425. */
-export function formatMinutesAndSeconds(totalSeconds: number): string {
-  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
-}

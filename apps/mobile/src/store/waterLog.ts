@@ -14,7 +14,7 @@ export function readWaterSettings(store: RecordStore): WaterPreferences {
   return store.getRecord('waterSettings', WATER_SETTINGS_ID) ?? DEFAULT_WATER_SETTINGS;
 }
 
-export function readWaterLog(store: RecordStore, today: LocalDate): WaterLog {
+function readWaterLog(store: RecordStore, today: LocalDate): WaterLog {
   return {
     today,
     goal: readWaterSettings(store).goal,

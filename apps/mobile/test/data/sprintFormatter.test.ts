@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { buildSprint } from '../../../../packages/domain/test/builders/sprints';
 import { createFormatter } from '../../src/formatting/formatter';
-import { createSprintFormatter } from '../../src/hooks/sprint/sprintFormatter';
+import { createSprintFormatter } from '../../src/formatting/sprintFormatter';
 
 function buildFormatter(languageTag = 'en-GB') {
   return createSprintFormatter(

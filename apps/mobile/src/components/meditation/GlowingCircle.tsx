@@ -89,7 +89,7 @@ function Core({ colours, expansion }: Omit<GlowingCircleProps, 'children'>): Rea
     return { transform: [{ scale: interpolate(value, [0, 1], LAYER_SCALES.core) }] };
   });
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, animatedStyle]}>
+    <Animated.View testID="breathing-circle" style={[StyleSheet.absoluteFill, animatedStyle]}>
       <Svg width="100%" height="100%" viewBox="0 0 100 100">
         <Defs>
           <RadialGradient

@@ -35,5 +35,10 @@ export function NightFrame({ skyColour, footer, children }: NightFrameProps): Re
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
-  footer: { flexDirection: 'row', gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  footer: {
+    flexDirection: 'row',
+    gap: SPACING.md,
+    paddingTop: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+  },
 });

@@ -52,7 +52,7 @@ export function SessionButtons({ status, controller, onBegin }: SessionButtonsPr
       return (
         <>
           <Button
-            title="Once more"
+            title="Again"
             variant="secondary"
             onPress={() => controller.resetSession()}
             style={styles.button}

@@ -1,7 +1,8 @@
 import { getBreathStep, type MeditationTimer } from '@moonlap/domain';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { BREATH_PHASE_NAMES, formatMinutesAndSeconds } from '../../formatting/meditationText';
+import { formatMinutesAndSeconds } from '../../formatting/durationText';
+import { BREATH_PHASE_NAMES } from '../../formatting/meditationText';
 import { useBreathExpansion } from '../../hooks/meditation/useBreathExpansion';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';

@@ -2,7 +2,7 @@ import { countBreaths } from '@moonlap/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { formatMinutesAndSeconds } from '../../formatting/meditationText';
+import { formatMinutesAndSeconds } from '../../formatting/durationText';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { SPACING, useTheme } from '../../theme';
 import type { SoundColours } from '../../theme/meditationColours';

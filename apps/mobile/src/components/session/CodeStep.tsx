@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatMinutesAndSeconds } from '../../formatting/durationText';
 import { describeError, formatWaitTime } from '../../formatting/errorText';
 import { CODE_LENGTH } from '../../formatting/signInFields';
 import type { CodeRequest } from '../../hooks/session/useCodeRequest';
@@ -15,10 +16,6 @@ interface CodeStepProps {
   email: string;
   codeRequest: CodeRequest;
   onChangeEmail(): void;
-}
-
-function formatCountdown(seconds: number): string {
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
 export function CodeStep({ email, codeRequest, onChangeEmail }: CodeStepProps): ReactElement {
@@ -58,7 +55,7 @@ export function CodeStep({ email, codeRequest, onChangeEmail }: CodeStepProps): 
         <Button
           title={
             codeRequest.waitSeconds > 0
-              ? `Resend in ${formatCountdown(codeRequest.waitSeconds)}`
+              ? `Resend in ${formatMinutesAndSeconds(codeRequest.waitSeconds)}`
               : 'Resend code'
           }
           variant="text"

@@ -1,5 +1,6 @@
 import {
   listRingArcs,
+  SPHERE_NAMES,
   SPRINT_TOTAL_HOURS,
   sumLoggedMinutes,
   type RingArc,
@@ -39,6 +40,10 @@ export function EnergyRing({
   const { formatHours } = useSprintFormatter();
   const strokeWidth = Math.round(size * STROKE_WIDTH_RATIO);
   const hours = formatHours(sumLoggedMinutes(energies));
+  const sphereTexts = energies.map(
+    ({ sphere, loggedMinutes, plannedMinutes }) =>
+      `${SPHERE_NAMES[sphere]} ${formatHours(loggedMinutes)} of ${formatHours(plannedMinutes)}`,
+  );
   const sphereColours = isOnGradient ? SPHERE_COLOURS_ON_GRADIENT : SPHERE_COLOURS;
   const fontSize = Math.round(size * 0.215);
 
@@ -46,7 +51,7 @@ export function EnergyRing({
     <View
       accessible
       role="img"
-      accessibilityLabel={`${hours} of ${SPRINT_TOTAL_HOURS} hours logged`}
+      accessibilityLabel={`${hours} of ${SPRINT_TOTAL_HOURS} hours logged: ${sphereTexts.join(', ')}`}
       style={[styles.container, { width: size, height: size }]}
     >
       <Svg width={size} height={size} style={StyleSheet.absoluteFill}>

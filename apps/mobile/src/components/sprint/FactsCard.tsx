@@ -1,22 +1,22 @@
 import { SPRINT_ACTION_DAYS } from '@moonlap/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { SprintResults } from '../../hooks/sprint/useSprintResults';
 import { useIsCompact } from '../../hooks/ui/useIsCompact';
-import { createThemedStyles, SPACING, useTheme } from '../../theme';
+import { SPACING } from '../../theme';
 import { AppText, GradientCard } from '../common';
 import { EnergyRing } from './EnergyRing';
-import { FactRow } from './FactRow';
+import { FactList } from './FactList';
 
 const HEADLINE_FACT_COUNT = 3;
 
 /** The card that opens the Reflection form. */
 export function FactsCard({ report, facts }: SprintResults): ReactElement {
-  const styles = useStyles();
-  const { colours } = useTheme();
   const isCompact = useIsCompact();
-  const headlineTexts = facts.slice(0, HEADLINE_FACT_COUNT).map((fact) => fact.text);
-  const otherFacts = facts.slice(HEADLINE_FACT_COUNT);
+  const headlineTexts =
+    facts.length > 0
+      ? facts.slice(0, HEADLINE_FACT_COUNT).map((fact) => fact.text)
+      : ['Nothing was tracked, so go by what you remember.'];
 
   return (
     <GradientCard style={styles.card}>
@@ -26,41 +26,21 @@ export function FactsCard({ report, facts }: SprintResults): ReactElement {
           <AppText role="heading" variant="heading" colour="onGradient">
             Your {SPRINT_ACTION_DAYS} days
           </AppText>
-          {(facts.length > 0
-            ? headlineTexts
-            : ['Nothing was tracked, so go by what you remember.']
-          ).map((text) => (
+          {headlineTexts.map((text) => (
             <AppText key={text} variant="label" colour="onGradientSecondary">
               {text}
             </AppText>
           ))}
         </View>
       </View>
-      {otherFacts.length > 0 && (
-        <View style={styles.otherFacts}>
-          {otherFacts.map((fact) => (
-            <FactRow
-              key={fact.kind}
-              fact={fact}
-              iconColour={colours.onGradientSecondary}
-              textColour="onGradientSecondary"
-            />
-          ))}
-        </View>
-      )}
+      <FactList facts={facts.slice(HEADLINE_FACT_COUNT)} isOnGradient />
     </GradientCard>
   );
 }
 
-const useStyles = createThemedStyles((colours) => ({
+const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
   stacked: { gap: SPACING.md },
   texts: { flexShrink: 1, gap: 1 },
-  otherFacts: {
-    gap: SPACING.xs + 2,
-    paddingTop: SPACING.md,
-    borderTopWidth: 1,
-    borderTopColor: colours.trackOnGradient,
-  },
-}));
+});

@@ -5,12 +5,12 @@ import { Keyboard } from 'react-native';
 import { useReflectionDraft } from '../../hooks/sprint/useReflectionDraft';
 import { useSprintEnding } from '../../hooks/sprint/useSprintEnding';
 import { useSprintFormatter } from '../../hooks/sprint/useSprintFormatter';
-import { useSprintPdfExport } from '../../hooks/sprint/useSprintPdfExport';
 import { useSprintResults } from '../../hooks/sprint/useSprintResults';
 import { useDraftGuard } from '../../hooks/ui/useDraftGuard';
 import { Button, FormScreen, Skeleton, StackHeader } from '../common';
 import { AnswerFields } from './AnswerFields';
 import { ButtonPair } from './ButtonPair';
+import { ExportPdfButton } from './ExportPdfButton';
 import { FactsCard } from './FactsCard';
 import { SprintNotes } from './SprintNotes';
 
@@ -19,31 +19,26 @@ export function ReflectionForm({ sprint }: { sprint: Sprint }): ReactElement {
   const results = useSprintResults(sprint);
   const draft = useReflectionDraft(sprint.id);
   const { finishSprint } = useSprintEnding(sprint.id);
-  const { exportPdf, isExporting } = useSprintPdfExport();
+
   useDraftGuard(draft.hasUnsavedText);
 
-  function saveBefore(action: () => void): () => void {
-    return () => {
-      Keyboard.dismiss();
-      draft.saveAnswers();
-      action();
-    };
+  function saveDraft(): void {
+    Keyboard.dismiss();
+    draft.saveAnswers();
+  }
+
+  function finishReflection(): void {
+    saveDraft();
+    finishSprint();
   }
 
   const footer = (
     <ButtonPair>
-      <Button
-        title="Export PDF"
-        icon="share-outline"
-        variant="secondary"
-        isLoading={isExporting}
-        isDisabled={!results}
-        onPress={saveBefore(() => results && exportPdf(results))}
-      />
+      <ExportPdfButton results={results} onBeforeExport={saveDraft} />
       <Button
         title="Finish"
         isDisabled={draft.hasUnsavedText || countMissingAnswers(draft.answers) > 0}
-        onPress={saveBefore(finishSprint)}
+        onPress={finishReflection}
       />
     </ButtonPair>
   );

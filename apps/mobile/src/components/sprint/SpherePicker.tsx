@@ -28,7 +28,11 @@ export function SpherePicker({ energies, value, onChange }: SpherePickerProps): 
   }
 
   return (
-    <View role="radiogroup" style={[styles.row, useIsCompact() && styles.stacked]}>
+    <View
+      role="radiogroup"
+      accessibilityLabel="Sphere"
+      style={[styles.row, useIsCompact() && styles.stacked]}
+    >
       {energies.map(({ sphere, remainingMinutes }) => {
         const isSelected = sphere === value;
         const detail = describeRemainder(remainingMinutes);

@@ -16,6 +16,7 @@ import { useToday } from '../../hooks/data/useToday';
 import { useCurrentSprint } from '../../hooks/sprint/useCurrentSprint';
 import { useSprintEnergy } from '../../hooks/sprint/useSprintEnergy';
 import { useSprintFormatter } from '../../hooks/sprint/useSprintFormatter';
+import { useIsCompact } from '../../hooks/ui/useIsCompact';
 import { SPACING } from '../../theme';
 import { AppText, GradientCard, Logo, Touchable } from '../common';
 import { EnergyRing } from './EnergyRing';
@@ -31,6 +32,7 @@ export function SprintCard(): ReactElement {
 
 function StartSprintCard(): ReactElement {
   const navigation = useNavigation();
+  const isCompact = useIsCompact();
   return (
     <Touchable
       accessibilityLabel="Start a sprint"
@@ -45,7 +47,7 @@ function StartSprintCard(): ReactElement {
             {SPRINT_TOTAL_HOURS} hours over {SPRINT_ACTION_DAYS} days,{'\n'}then a week to reflect.
           </AppText>
         </View>
-        <Logo size={72} />
+        {!isCompact && <Logo size={72} />}
       </GradientCard>
     </Touchable>
   );

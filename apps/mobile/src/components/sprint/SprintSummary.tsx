@@ -2,30 +2,27 @@ import type { Sprint } from '@moonlap/api-client';
 import { getCurrentSprint, getLocalDate, getPreviousSprint } from '@moonlap/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useRecord } from '../../hooks/data/useRecord';
 import { useRecords } from '../../hooks/data/useRecords';
 import { useSprintEnergy } from '../../hooks/sprint/useSprintEnergy';
 import { useSprintFormatter } from '../../hooks/sprint/useSprintFormatter';
-import { useSprintPdfExport } from '../../hooks/sprint/useSprintPdfExport';
 import { useSprintResults } from '../../hooks/sprint/useSprintResults';
-import { createThemedStyles, SPACING, useTheme } from '../../theme';
 import { AppText, Button, FormScreen, Skeleton, StackHeader } from '../common';
 import { AnswersCard } from './AnswersCard';
 import { ButtonPair } from './ButtonPair';
 import { ComparisonCard } from './ComparisonCard';
 import { EnergyCard } from './EnergyCard';
 import { EnergyLogList } from './EnergyLogList';
-import { FactRow } from './FactRow';
+import { ExportPdfButton } from './ExportPdfButton';
+import { FactList } from './FactList';
 import { HabitResultsCard } from './HabitResultsCard';
 import { OutcomeCard } from './OutcomeCard';
 import { SprintNotes } from './SprintNotes';
 
 /** Everything about a sprint that has ended. */
 export function SprintSummary({ sprint }: { sprint: Sprint }): ReactElement {
-  const styles = useStyles();
   const navigation = useNavigation();
-  const { colours } = useTheme();
+
   const { formatCycleDates, formatDate } = useSprintFormatter();
   const sprints = useRecords('sprints');
   const previousSprint =
@@ -33,18 +30,10 @@ export function SprintSummary({ sprint }: { sprint: Sprint }): ReactElement {
   const results = useSprintResults(sprint);
   const { logs } = useSprintEnergy(sprint);
   const lastExport = useRecord('reflectionExports', sprint.id);
-  const { exportPdf, isExporting } = useSprintPdfExport();
 
   const footer = (
     <ButtonPair>
-      <Button
-        title="Export PDF"
-        icon="share-outline"
-        variant="secondary"
-        isLoading={isExporting}
-        isDisabled={!results}
-        onPress={() => results && exportPdf(results)}
-      />
+      <ExportPdfButton results={results} />
       {!getCurrentSprint(sprints) && (
         <Button title="Next sprint" onPress={() => navigation.navigate('SprintSetup')} />
       )}
@@ -57,18 +46,7 @@ export function SprintSummary({ sprint }: { sprint: Sprint }): ReactElement {
       {results ? (
         <>
           <EnergyCard energies={results.report.energies}>
-            {results.facts.length > 0 && (
-              <View style={styles.facts}>
-                {results.facts.map((fact) => (
-                  <FactRow
-                    key={fact.kind}
-                    fact={fact}
-                    iconColour={colours.primary}
-                    textColour="text"
-                  />
-                ))}
-              </View>
-            )}
+            <FactList facts={results.facts} />
           </EnergyCard>
           {previousSprint && (
             <ComparisonCard report={results.report} previousSprint={previousSprint} />
@@ -90,13 +68,3 @@ export function SprintSummary({ sprint }: { sprint: Sprint }): ReactElement {
     </FormScreen>
   );
 }
-
-const useStyles = createThemedStyles((colours) => ({
-  facts: {
-    gap: SPACING.sm,
-    marginTop: SPACING.xs,
-    paddingTop: SPACING.lg - 2,
-    borderTopWidth: 1,
-    borderTopColor: colours.border,
-  },
-}));

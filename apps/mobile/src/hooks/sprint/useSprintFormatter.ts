@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useToday } from '../data/useToday';
 import { useFormatter } from '../useFormatter';
-import { createSprintFormatter, type SprintFormatter } from './sprintFormatter';
+import { createSprintFormatter, type SprintFormatter } from '../../formatting/sprintFormatter';
 
 export function useSprintFormatter(): SprintFormatter {
   const formatter = useFormatter();

@@ -13,7 +13,7 @@ import {
   type LocalDate,
   type SprintPace,
 } from '@moonlap/domain';
-import type { Formatter } from '../../formatting/formatter';
+import type { Formatter } from './formatter';
 
 const RELATIVE_DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
