@@ -49,7 +49,7 @@ export function CodeField({ code, error, onChangeText }: CodeFieldProps): ReactE
           autoComplete="one-time-code"
           inputMode="numeric"
           keyboardAppearance={isDark ? 'dark' : 'light'}
-          caretHidden
+
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>
@@ -74,6 +74,6 @@ const useStyles = createThemedStyles((colours) => ({
   focused: { borderColor: colours.primary, borderWidth: 2 },
   invalid: { borderColor: colours.danger },
   // iOS sends no touches to a view whose opacity is 0.01 or less. The tiny text leaves every tap
-  // to its right, which keeps the caret at the end.
+  // to its right, which keeps the caret at the end. `caretHidden` would disable Android's Paste menu.
   input: { opacity: 0.02, fontSize: 1, color: colours.surface },
 }));

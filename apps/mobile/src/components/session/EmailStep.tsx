@@ -5,13 +5,17 @@ import { useForm, useWatch } from 'react-hook-form';
 import { describeError, formatWaitTime } from '../../formatting/errorText';
 import { emailFormSchema } from '../../formatting/signInFields';
 import type { CodeRequest } from '../../hooks/session/useCodeRequest';
-import { Button, FieldError, FormTextField } from '../common';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { Banner, Button, FieldError, FormTextField } from '../common';
 import { PasskeySignInButton } from './PasskeySignInButton';
 import { SessionHeading } from './SessionHeading';
+
+const DELETION_TEXT = 'Your account and everything in it have been deleted.';
 
 interface EmailStepProps {
   initialEmail: string;
   hasExpired: boolean;
+  isAccountDeleted: boolean;
   codeRequest: CodeRequest;
   /** Called when a code for `email` can be entered. */
   onContinue(email: string): void;
@@ -20,6 +24,7 @@ interface EmailStepProps {
 export function EmailStep({
   initialEmail,
   hasExpired,
+  isAccountDeleted,
   codeRequest,
   onContinue,
 }: EmailStepProps): ReactElement {
@@ -35,8 +40,13 @@ export function EmailStep({
     codeRequest.sendCode(email, () => onContinue(email)),
   );
 
+  useAnnouncement(isAccountDeleted ? DELETION_TEXT : undefined);
+
   return (
     <>
+      {isAccountDeleted && (
+        <Banner icon="checkmark-circle" tone="primary" message={DELETION_TEXT} />
+      )}
       {hasExpired ? (
         <SessionHeading title="Please sign in again">
           Your session ended. Changes on this phone are kept, and sent once you’re back in.

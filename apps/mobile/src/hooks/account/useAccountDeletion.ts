@@ -9,7 +9,7 @@ import { useOverlays } from '../ui/useOverlays';
 
 function buildDeletionDialog(email: string, hasStoreSubscription: boolean): DialogRequest {
   const paragraphs = [
-    `This erases the account ${email} and everything in it: your habits and streaks, sprints and reflections, water, food and weight logs, and the challenges you created. It can’t be undone.`,
+    `This can’t be undone. It erases the account ${email} and everything in it: your habits and streaks, sprints and reflections, water, food and weight logs, and the challenges you created.`,
     hasStoreSubscription &&
       'Your subscription keeps renewing until you cancel it in your app store.',
     'To keep a copy, use Export and import first.',

@@ -7,7 +7,11 @@ import { useCodeRequest } from '../../hooks/session/useCodeRequest';
 
 export function SignInScreen(): ReactElement {
   const session = useSessionState();
-  const { hasExpired = false, lastEmail = null } = session.status === 'signedOut' ? session : {};
+  const {
+    hasExpired = false,
+    lastEmail = null,
+    isAccountDeleted = false,
+  } = session.status === 'signedOut' ? session : {};
   const codeRequest = useCodeRequest();
   const [codeEmail, setCodeEmail] = useState<string | null>(null);
 
@@ -19,6 +23,7 @@ export function SignInScreen(): ReactElement {
           key={lastEmail}
           initialEmail={codeRequest.email ?? lastEmail ?? ''}
           hasExpired={hasExpired}
+          isAccountDeleted={isAccountDeleted}
           codeRequest={codeRequest}
           onContinue={setCodeEmail}
         />

@@ -140,6 +140,16 @@ describe('deleting the account', () => {
     expect(app.services.notifier.getPending()).toEqual([]);
   });
 
+  it('confirms the deletion on the sign-in screen', async () => {
+    const { user } = await renderApp();
+
+    await confirmDeletion(user);
+
+    expect(
+      screen.getByText('Your account and everything in it have been deleted.'),
+    ).toBeOnTheScreen();
+  });
+
   it('keeps everything while offline', async () => {
     const app = await renderApp({ habits });
     await app.setOnline(false);
