@@ -22,6 +22,8 @@ const OUTCOMES: { outcome: BillingOutcome; title: string }[] = [
   { outcome: 'cancel', title: 'Cancel' },
   { outcome: 'failure', title: 'Failure' },
   { outcome: 'notConnected', title: 'No store' },
+  { outcome: 'pricesFail', title: 'Prices fail' },
+  { outcome: 'pricesHang', title: 'Prices hang' },
 ];
 
 export function BillingSection({ billing }: { billing: FakeBilling }): ReactElement {
@@ -47,7 +49,7 @@ export function BillingSection({ billing }: { billing: FakeBilling }): ReactElem
     <>
       <SectionHeader title="Billing" detail={isPremium ? 'Premium' : 'Free'} />
       <AppText variant="label" colour="textSecondary">
-        Outcome of a purchase
+        How the store answers
       </AppText>
       <ChipRow>
         {OUTCOMES.map(({ outcome, title }) => (

@@ -16,8 +16,12 @@ const PLANS: Plan[] = [
   { id: 'monthly', period: 'month', price: 3.99, priceText: '$3.99', monthlyPriceText: '$3.99' },
 ];
 
-/** `notConnected` behaves like the production build. */
-export type BillingOutcome = 'success' | 'cancel' | 'failure' | 'notConnected';
+/**
+ * `notConnected` behaves like the production build. With `pricesFail` the plans do not load, and
+ * with `pricesHang` they load once the outcome changes.
+ */
+export type BillingOutcome =
+  'success' | 'cancel' | 'failure' | 'notConnected' | 'pricesFail' | 'pricesHang';
 
 interface StoredPurchase extends Purchase {
   expiresAt: string;
@@ -47,6 +51,12 @@ export class FakeBilling implements Billing {
   }
 
   async getPlans(): Promise<Plan[]> {
+    if (this.hasOutcome('pricesHang')) {
+      await new Promise((resolve) => this.state.subscribe(resolve));
+    }
+    if (this.hasOutcome('pricesFail')) {
+      throw new BillingError('failed', 'Simulated failure to load the plans');
+    }
     return this.hasOutcome('notConnected') ? unconnectedBilling.getPlans() : PLANS;
   }
 

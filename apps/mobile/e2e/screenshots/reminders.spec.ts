@@ -1,8 +1,8 @@
 import { addHours } from 'date-fns';
 import { buildHabit, buildHabits } from '../../../../packages/domain/test/builders/habits';
 import { buildSprint } from '../../../../packages/domain/test/builders/sprints';
-import { BROWSER_SETTINGS_KEY } from '../../dev/browserSettings';
 import { openTab, pressButton } from '../support/device';
+import { restartWithSettings } from '../support/restartWithSettings';
 import { captureScreen, test } from '../support/sceneTest';
 import { habitRecords } from './records/habits';
 import { WATER_RECORDS } from './records/water';
@@ -16,16 +16,6 @@ const RECORDS = {
 async function openReminders(page) {
   await openTab(page, 'Profile');
   await pressButton(page, /^Reminders, /);
-}
-
-async function restartWithSettings(page, settings) {
-  await page.evaluate(
-    ([key, changes]) => {
-      localStorage[key] = JSON.stringify({ ...JSON.parse(localStorage[key]), ...changes });
-    },
-    [BROWSER_SETTINGS_KEY, settings],
-  );
-  await page.reload();
 }
 
 test('no reminders', async ({ page, openScene }) => {

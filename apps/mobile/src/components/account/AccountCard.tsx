@@ -21,13 +21,14 @@ export function AccountCard(): ReactElement {
   const user = useUser();
   const isPremium = useIsPremium();
   const isCompact = useIsCompact();
-  const hasRoomForBadge = useWindowDimensions().width >= MIN_WIDTH_WITH_BADGE;
+  const hasRoomForBadge = useWindowDimensions().width >= MIN_WIDTH_WITH_BADGE && !isCompact;
   const { showPaywall } = useOverlays();
+  const planText = describePlan(user, isPremium, formatter);
 
   return (
     <Card style={[styles.card, !isCompact && styles.row]}>
       <Touchable
-        accessibilityLabel={`Account, ${user.email}`}
+        accessibilityLabel={`Account, ${user.email}, ${planText}`}
         accessibilityHint="Shows your subscription and sync status"
         onPress={() => navigation.navigate('Account')}
         style={[styles.row, styles.link, !isCompact && styles.flexible]}
@@ -38,8 +39,8 @@ export function AccountCard(): ReactElement {
             {user.email}
           </AppText>
           <AppText variant="caption" colour="textSecondary">
-            {describePlan(user, isPremium, formatter)}
-            <FocusedSyncSummary separator={isPremium ? '\n' : ' · '} />
+            {planText}
+            <FocusedSyncSummary separator={isPremium || !hasRoomForBadge ? '\n' : ' · '} />
           </AppText>
         </View>
         {isPremium && <Icon name="chevron-forward" size={16} colour={colours.textSecondary} />}

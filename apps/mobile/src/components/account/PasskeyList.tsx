@@ -3,12 +3,14 @@ import type { ReactElement } from 'react';
 import { describeError } from '../../formatting/errorText';
 import { formatTimestampDate } from '../../formatting/subscriptionText';
 import { usePasskeyRemoval } from '../../hooks/account/usePasskeys';
+import { useIsCompact } from '../../hooks/ui/useIsCompact';
 import { useOverlays } from '../../hooks/ui/useOverlays';
 import { useFormatter } from '../../hooks/useFormatter';
 import { Banner, IconBadge, IconButton, ListGroup, ListRow } from '../common';
 
 export function PasskeyList({ passkeys }: { passkeys: Passkey[] }): ReactElement {
   const formatter = useFormatter();
+  const isCompact = useIsCompact();
   const { showDialog } = useOverlays();
   const { mutate: removePasskey, isPending, error } = usePasskeyRemoval();
 
@@ -39,7 +41,7 @@ export function PasskeyList({ passkeys }: { passkeys: Passkey[] }): ReactElement
         {passkeys.map((passkey) => (
           <ListRow
             key={passkey.id}
-            leading={<IconBadge icon="key" />}
+            leading={!isCompact && <IconBadge icon="key" />}
             title={passkey.name}
             subtitle={describeUsage(passkey)}
             trailing={

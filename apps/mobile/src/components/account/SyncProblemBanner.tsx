@@ -4,6 +4,7 @@ import { SYNC_FAILURE_TEXTS } from '../../formatting/syncStatusText';
 import { useHasStorageError } from '../../hooks/data/useHasStorageError';
 import { useSyncFailure } from '../../hooks/data/useSyncFailure';
 import { useSyncNotices } from '../../hooks/data/useSyncNotices';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
 import { Banner } from '../common';
 
@@ -14,6 +15,8 @@ export function SyncProblemBanner(): ReactElement {
   const failure = useSyncFailure();
   const { notices, dismissNotices } = useSyncNotices();
   const [noticeGroup] = groupNotices(notices);
+  const noticeText = noticeGroup && describeNoticeGroup(noticeGroup, formatter);
+  useAnnouncement(noticeText);
 
   return (
     <>
@@ -31,11 +34,11 @@ export function SyncProblemBanner(): ReactElement {
           message={SYNC_FAILURE_TEXTS.clockMismatch.explanation}
         />
       )}
-      {noticeGroup && (
+      {noticeText && (
         <Banner
           icon="information-circle-outline"
           tone="warning"
-          message={describeNoticeGroup(noticeGroup, formatter)}
+          message={noticeText}
           action={{
             title: 'Got it',
             onPress: () => dismissNotices(noticeGroup.map(({ id }) => id)),

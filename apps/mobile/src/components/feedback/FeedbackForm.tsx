@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { INPUT_LIMITS } from '@moonlap/domain';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { buildTextField } from '../../formatting/fieldSchemas';
 import { useIsOnline } from '../../hooks/data/useIsOnline';
@@ -41,19 +41,19 @@ export function FeedbackForm({ earlierMessages, onSubmit }: FeedbackFormProps): 
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(feedbackFormSchema),
     defaultValues: { message: '' },
+    shouldFocusError: false,
   });
   useDraftGuard(formState.isDirty);
+  // On a small phone the keyboard would cover the error below the tall field.
+  const submitForm = handleSubmit(
+    ({ message }) => onSubmit(message),
+    () => Keyboard.dismiss(),
+  );
 
   return (
     <FormScreen
       header={<StackHeader title="Feedback" isModal />}
-      footer={
-        <Button
-          title="Send"
-          icon="paper-plane"
-          onPress={handleSubmit(({ message }) => onSubmit(message))}
-        />
-      }
+      footer={<Button title="Send" icon="paper-plane" onPress={submitForm} />}
     >
       <View style={styles.introduction}>
         <AppText role="heading" variant="subtitle">

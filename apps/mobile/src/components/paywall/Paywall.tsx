@@ -1,10 +1,12 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useIsPremium } from '../../hooks/data/useIsPremium';
 import { usePlans } from '../../hooks/paywall/usePlans';
 import { usePurchase } from '../../hooks/paywall/usePurchase';
 import type { PaywallReason } from '../../hooks/ui/overlayStore';
 import { useOverlays } from '../../hooks/ui/useOverlays';
 import { useServices } from '../../hooks/useServices';
+import { SPACING } from '../../theme';
 import { Banner, Button, Skeleton } from '../common';
 import { PaywallHeadline } from './PaywallHeadline';
 import { PremiumBenefits } from './PremiumBenefits';
@@ -40,7 +42,7 @@ export function Paywall({ reason, onPremium, onClose }: PaywallProps): ReactElem
 
   function renderOffer(): ReactElement {
     if (plans) {
-      return <PurchaseForm plans={plans} purchase={purchase} />;
+      return <PurchaseForm plans={plans} purchase={purchase} onClose={onClose} />;
     }
     if (plans === null) {
       return (
@@ -55,19 +57,27 @@ export function Paywall({ reason, onPremium, onClose }: PaywallProps): ReactElem
     }
     if (isError && !isFetching) {
       return (
-        <Banner
-          icon="cloud-offline-outline"
-          message="We couldn’t load the prices from the app store."
-          action={{ title: 'Retry', onPress: refetch }}
-        />
+        <>
+          <Banner
+            icon="cloud-offline-outline"
+            tone="danger"
+            message="We couldn’t load the prices from the app store. Check your connection."
+          />
+          <Button title="Retry" variant="secondary" onPress={refetch} />
+        </>
       );
     }
     return (
-      <>
+      <View
+        accessible
+        role="progressbar"
+        accessibilityLabel="Loading the prices"
+        style={styles.skeletons}
+      >
         <Skeleton height={98} />
         <Skeleton height={52} />
         <Skeleton height={64} />
-      </>
+      </View>
     );
   }
 
@@ -79,3 +89,5 @@ export function Paywall({ reason, onPremium, onClose }: PaywallProps): ReactElem
     </>
   );
 }
+
+const styles = StyleSheet.create({ skeletons: { gap: SPACING.md } });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PaywallReason } from '../../hooks/ui/overlayStore';
+import { useIsCompact } from '../../hooks/ui/useIsCompact';
 import { SPACING } from '../../theme';
 import { AppText, GradientCard, Logo } from '../common';
 
@@ -18,9 +19,10 @@ const HEADLINES: Record<PaywallReason, { title: string; subtitle: string }> = {
 
 export function PaywallHeadline({ reason }: { reason: PaywallReason }): ReactElement {
   const { title, subtitle } = HEADLINES[reason];
+  const isCompact = useIsCompact();
   return (
     <GradientCard style={styles.card}>
-      <Logo size={56} />
+      {!isCompact && <Logo size={56} />}
       <View style={styles.texts}>
         <AppText role="heading" variant="subtitle" colour="onGradient" style={styles.title}>
           {title}

@@ -34,7 +34,7 @@ export function PlanCard({
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      accessibilityLabel={`${title}, ${plan.priceText} a ${plan.period}`}
+      accessibilityLabel={`${title}, ${plan.priceText} a ${plan.period}${savingPercent > 0 ? `, save ${savingPercent}%` : ''}`}
       onPress={onSelect}
       style={[styles.card, isSelected && styles.selected, style]}
     >

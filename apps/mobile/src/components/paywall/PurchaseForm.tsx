@@ -8,13 +8,13 @@ import { AppText, Button } from '../common';
 import { PlanCard } from './PlanCard';
 import { PurchaseProblem } from './PurchaseProblem';
 
-export function PurchaseForm({
-  plans,
-  purchase,
-}: {
+interface PurchaseFormProps {
   plans: Plan[];
   purchase: PurchaseState;
-}): ReactElement {
+  onClose(): void;
+}
+
+export function PurchaseForm({ plans, purchase, onClose }: PurchaseFormProps): ReactElement {
   const isCompact = useIsCompact();
   const [selectedId, setSelectedId] = useState<string>();
   const selectedPlan = plans.find(({ id }) => id === selectedId) ?? plans[0];
@@ -54,15 +54,17 @@ export function PurchaseForm({
           </AppText>
         </View>
       )}
-      <Button
-        title="Restore purchase"
-        variant="text"
-        size="small"
-        isLoading={pendingType === 'restore'}
-        isDisabled={pendingType === 'buy'}
-        onPress={restorePurchase}
-        style={styles.restore}
-      />
+      <View style={styles.links}>
+        <Button title="Not now" variant="text" size="small" onPress={onClose} />
+        <Button
+          title="Restore purchase"
+          variant="text"
+          size="small"
+          isLoading={pendingType === 'restore'}
+          isDisabled={pendingType === 'buy'}
+          onPress={restorePurchase}
+        />
+      </View>
     </>
   );
 }
@@ -72,5 +74,11 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   column: { flex: 1 },
   purchase: { gap: SPACING.sm + 2 },
-  restore: { marginVertical: -SPACING.md },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+    columnGap: SPACING.lg,
+    marginVertical: -SPACING.md,
+  },
 });

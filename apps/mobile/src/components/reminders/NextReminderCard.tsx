@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatReminderDay } from '../../formatting/reminderText';
 import { useNotificationPermission } from '../../hooks/reminders/useNotificationPermission';
+import { useIsCompact } from '../../hooks/ui/useIsCompact';
 import { useFormatter } from '../../hooks/useFormatter';
 import { createThemedStyles, RADIUS, useTheme } from '../../theme';
 import { AppText, GradientCard, Icon } from '../common';
@@ -29,6 +30,7 @@ export function NextReminderCard({
   const styles = useStyles();
   const { colours } = useTheme();
   const formatter = useFormatter();
+  const isCompact = useIsCompact();
   const { status } = useNotificationPermission();
   const [reminder] = planReminders(records, now, 1);
   if (!reminder || status !== 'granted') {
@@ -48,9 +50,11 @@ export function NextReminderCard({
           {getSubjectName(records, reminder.subject)}
         </AppText>
       </View>
-      <View style={styles.badge}>
-        <Icon name="notifications" size={28} colour={colours.onGradient} />
-      </View>
+      {!isCompact && (
+        <View style={styles.badge}>
+          <Icon name="notifications" size={28} colour={colours.onGradient} />
+        </View>
+      )}
     </GradientCard>
   );
 }

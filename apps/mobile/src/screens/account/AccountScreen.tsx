@@ -12,17 +12,19 @@ import {
   StackHeader,
 } from '../../components/common';
 import { useUser } from '../../hooks/data/useUser';
+import { useIsCompact } from '../../hooks/ui/useIsCompact';
 import { useFormatter } from '../../hooks/useFormatter';
 import { SPACING } from '../../theme';
 
 export function AccountScreen(): ReactElement {
   const { email, createdAt } = useUser();
   const { formatDate } = useFormatter();
+  const isCompact = useIsCompact();
 
   return (
     <Screen header={<StackHeader title="Account" />}>
       <GradientCard style={styles.card}>
-        <Logo size={52} />
+        {!isCompact && <Logo size={52} />}
         <View style={styles.texts}>
           <AppText variant="heading" colour="onGradient" selectable>
             {email}

@@ -137,6 +137,18 @@ it('says that nothing can be bought when no store is connected', async () => {
   expect(screen.queryByRole('button', { name: 'Get Premium' })).not.toBeOnTheScreen();
 });
 
+it('loads the prices on Retry after a failure', async () => {
+  const { user, services } = await renderPaywall({
+    prepare: (app) => app.services.billing.setOutcome('pricesFail'),
+  });
+  await screen.findByText(/We couldn’t load the prices/);
+  services.billing.setOutcome('success');
+
+  await pressButton(user, 'Retry');
+
+  expect(await screen.findByRole('button', { name: 'Get Premium' })).toBeOnTheScreen();
+});
+
 it('records read-only days as a pause when premium is bought again', async () => {
   const app = await renderPaywall(LAPSED_ACCOUNT);
 
