@@ -43,7 +43,7 @@ export function HalloweenArt(): ReactElement {
         <Pumpkin transform="translate(105 55.5) rotate(7) scale(0.72)" isCarved />
         <Pumpkin transform="translate(71 51)" isCarved />
       </Svg>
-      <Animated.View style={[StyleSheet.absoluteFill, hoverStyle]}>
+      <Animated.View testID="bats" style={[StyleSheet.absoluteFill, hoverStyle]}>
         <Svg width="100%" height="100%" viewBox={ART_VIEW_BOX}>
           {BAT_TRANSFORMS.map((transform) => (
             <G key={transform} transform={transform} fill={COLOURS.bat}>
