@@ -30,7 +30,9 @@ async function scaleTexts(fontScale: number) {
     .querySelectorAll('[data-text-index]')
     .forEach((element) => element.removeAttribute('data-text-index'));
   const rules = [
-    ...document.querySelectorAll<HTMLElement>('div[dir=auto], h1, h2, h3, input, textarea'),
+    ...document.querySelectorAll<HTMLElement>(
+      'div[dir=auto], span[class], h1, h2, h3, input, textarea',
+    ),
   ].map((element, index) => {
     const { fontSize, lineHeight } = getComputedStyle(element);
     const scale = Math.min(fontScale, getMaxScale(element));

@@ -46,12 +46,12 @@ export function ListRow({
         <AppText weight="semiBold" colour={isDestructive ? 'danger' : 'text'}>
           {title}
         </AppText>
+        {isCompact && valueText}
         {subtitle !== undefined && (
           <AppText variant="caption" colour="textSecondary">
             {subtitle}
           </AppText>
         )}
-        {isCompact && valueText}
       </View>
       {!isCompact && valueText}
       {trailing ??
