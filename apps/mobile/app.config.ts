@@ -98,6 +98,7 @@ const PLUGINS: Plugins = [
     },
   ],
   ['expo-secure-store', { configureAndroidBackup: true, faceIDPermission: false }],
+  ['expo-navigation-bar', { enforceContrast: false }],
   ['expo-localization', { supportsRTL: false }],
   ['expo-build-properties', { android: { extraMavenRepos: [NOTIFEE_MAVEN_REPOSITORY] } }],
   '@react-native-community/datetimepicker',
