@@ -79,7 +79,8 @@ test('a described meal', async ({ page, openScene }) => {
   await pressButton(page, 'Save changes');
   await captureScreen(page, 'food-edit-invalid');
 
-  await pressButton(page, 'Remove from this meal');
+  await page.getByLabel('Fat in g').fill('9,5');
+  await pressButton(page, 'Save changes');
   server.setNextScan({ ...DEFAULT_FOOD_SCAN, unrecognised: ['nan’s special'] });
   await pressButton(page, /^Edit the description/);
   await page.getByLabel('What did you have?').fill('2 eggs, a slice of toast and nan’s special');
@@ -150,4 +151,7 @@ test('the free plan', async ({ page, openScene }) => {
   await pressButton(page, 'Unlock with Premium');
   await pressButton(page, 'Get Premium');
   await captureWithText(page, 'Nothing logged yet', 'food-empty');
+
+  await pressButton(page, 'Set your daily targets');
+  await captureWithText(page, 'Calorie calculator', 'food-calculator');
 });

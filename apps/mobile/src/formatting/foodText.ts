@@ -11,19 +11,18 @@ export function formatKcal(kcal: number, { formatNumber }: Formatter): string {
   return `${formatNumber(kcal)} kcal`;
 }
 
-/** Returns "2 large · 100 g · P 12.6 · F 10.6 · C 1.1", which wraps only between its parts. */
+/** Returns "2 large · 100 g · P 12.6 · F 10.6 · C 1.1", whose macros wrap as one. */
 export function formatFoodDetails(
   food: Food,
   portion: string | null,
   { formatNumber }: Formatter,
 ): string {
   const { weightGrams, protein, fat, carbs } = roundFood(food);
+  const macros = `P ${formatNumber(protein, 1)} · F ${formatNumber(fat, 1)} · C ${formatNumber(carbs, 1)}`;
   return [
     ...(portion && !GRAMS_ONLY_PATTERN.test(portion) ? [portion] : []),
     `${formatNumber(weightGrams, 1)}\u00A0g`,
-    `P\u00A0${formatNumber(protein, 1)}`,
-    `F\u00A0${formatNumber(fat, 1)}`,
-    `C\u00A0${formatNumber(carbs, 1)}`,
+    macros.replace(/ /g, '\u00A0'),
   ].join(' · ');
 }
 

@@ -50,7 +50,7 @@ function EmptyLog({ isToday }: { isToday: boolean }): ReactElement {
       <EmptyState
         emoji="🥗"
         title="Nothing logged yet"
-        message="Take a photo of a meal or describe it, and it adds up here."
+        message="Photograph a meal or describe it to begin."
       />
     );
   }

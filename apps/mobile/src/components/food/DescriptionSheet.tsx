@@ -54,7 +54,7 @@ function DescriptionForm({
       <AppText variant="caption" colour="textSecondary">
         {hasResult
           ? 'A new estimate replaces the result you haven’t added yet.'
-          : 'Amounts make it closer: “150 g rice”, “half an avocado”, “a large latte”.'}
+          : 'Amounts help: “150 g rice”, “half an avocado”.'}
       </AppText>
       {!isOnline && <Banner icon="cloud-offline-outline" message={OFFLINE_SCANNER_TEXT} />}
       <Button

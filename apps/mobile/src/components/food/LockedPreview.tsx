@@ -1,8 +1,16 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOverlays } from '../../hooks/ui/useOverlays';
 import { RADIUS, SPACING, useTheme } from '../../theme';
-import { AppText, Button, Card, EmojiBadge, GradientCard } from '../common';
+import {
+  AppText,
+  Button,
+  Card,
+  EmojiBadge,
+  FormScreen,
+  GradientCard,
+  StackHeader,
+} from '../common';
 import { FoodRow } from './FoodRow';
 
 const EXAMPLE_FOODS = [
@@ -26,13 +34,22 @@ const EXAMPLE_FOODS = [
   },
 ];
 
-/** Shows a free account what the scanner does. */
-export function LockedPreview(): ReactElement {
+/** The food screen of a free account without a log. `children` follow the example. */
+export function LockedPreview({ children }: PropsWithChildren): ReactElement {
   const { colours } = useTheme();
   const { showPaywall } = useOverlays();
 
   return (
-    <>
+    <FormScreen
+      header={<StackHeader title="Food" />}
+      footer={
+        <Button
+          title="Unlock with Premium"
+          icon="lock-closed"
+          onPress={() => showPaywall('foodScanner')}
+        />
+      }
+    >
       <GradientCard style={styles.card}>
         <View style={styles.pitch}>
           <EmojiBadge emoji="🥗" colour={colours.white} size={72} />
@@ -52,12 +69,8 @@ export function LockedPreview(): ReactElement {
           ))}
         </Card>
       </GradientCard>
-      <Button
-        title="Unlock with Premium"
-        icon="lock-closed"
-        onPress={() => showPaywall('foodScanner')}
-      />
-    </>
+      {children}
+    </FormScreen>
   );
 }
 

@@ -90,7 +90,7 @@ const useStyles = createThemedStyles((colours) => ({
     alignItems: 'center',
     gap: SPACING.sm - 2,
   },
-  quotation: { flexShrink: 1 },
+  quotation: { flexShrink: 1, marginVertical: SPACING.sm + 2 },
   photoHeader: { height: PHOTO_HEIGHT },
   photo: { flex: 1, borderRadius: RADIUS.control, backgroundColor: colours.surfaceMuted },
   photoDiscard: { position: 'absolute', top: SPACING.sm - 2, right: SPACING.sm - 2 },

@@ -1,4 +1,4 @@
-import { selectAlternative, editScanItem, sumNutrients, type ScanItem } from '@moonlap/domain';
+import { editScanItem, selectAlternative, sumNutrients, type ScanItem } from '@moonlap/domain';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { describeUnrecognisedParts, formatKcal } from '../../formatting/foodText';
