@@ -18,21 +18,24 @@ export function ImportNotice({ fileName, children, ...texts }: ImportNoticeProps
   const styles = useStyles();
   useAnnouncement(`${texts.title}. ${texts.message}`);
   return (
-    <EmptyState {...texts}>
-      {fileName !== undefined && (
-        <View style={styles.file}>
-          <Icon name="document-outline" size={15} />
-          <AppText variant="caption" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
-            {fileName}
-          </AppText>
-        </View>
-      )}
-      <View style={styles.actions}>{children}</View>
-    </EmptyState>
+    <View style={styles.container}>
+      <EmptyState {...texts}>
+        {fileName !== undefined && (
+          <View style={styles.file}>
+            <Icon name="document-outline" size={15} />
+            <AppText variant="caption" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
+              {fileName}
+            </AppText>
+          </View>
+        )}
+        <View style={styles.actions}>{children}</View>
+      </EmptyState>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colours) => ({
+  container: { flexGrow: 1, justifyContent: 'center', paddingBottom: SPACING.xxxl },
   file: {
     maxWidth: '100%',
     alignSelf: 'center',

@@ -4,6 +4,7 @@ import { ExportCard } from '../../components/transfer/ExportCard';
 import { ImportCard } from '../../components/transfer/ImportCard';
 import { ImportPreviewList } from '../../components/transfer/ImportPreviewList';
 import { ImportStage } from '../../components/transfer/ImportStage';
+import { TransferIntro } from '../../components/transfer/TransferIntro';
 import { useImport } from '../../hooks/transfer/useImport';
 import { useImportGuard } from '../../hooks/transfer/useImportGuard';
 
@@ -29,6 +30,7 @@ export function TransferScreen(): ReactElement {
     <Screen header={header}>
       {state.status === 'idle' ? (
         <>
+          <TransferIntro />
           <ExportCard />
           <ImportCard onPickFile={importer.pickFile} />
         </>

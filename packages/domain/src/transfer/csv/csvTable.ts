@@ -2,8 +2,7 @@ import Papa from 'papaparse';
 import { ImportError, type SourceLocation } from '../importError';
 import { parseCsvNumber } from './csvNumbers';
 
-/** A separator with a space after it comes first: a quote only opens directly after a separator. */
-const DELIMITERS = [', ', '; ', ',', ';', '\t'];
+const DELIMITERS = [',', ';', '\t'];
 const HEADER_SEARCH_LENGTH = 16_384;
 const MIN_HEADER_MATCH_COUNT = 2;
 const MAX_REPORTED_VALUE_LENGTH = 40;
@@ -34,6 +33,12 @@ function hasText(cell: string): boolean {
 
 function parseRows(text: string, delimiter: string): Papa.ParseResult<string[]> {
   return Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), { delimiter, newline: '\n' });
+}
+
+/** A quote opens a cell only directly after the delimiter, so a file with `a, "b"` needs this. */
+function removePaddingBeforeQuotes(text: string, { delimiter, header }: CsvLayout): string {
+  const isPadded = header.slice(1).every((name) => name.startsWith(' '));
+  return isPadded ? text.replace(new RegExp(`${delimiter} +"(?!")`, 'g'), `${delimiter}"`) : text;
 }
 
 /** Finds the header below any title rows, and the delimiter that divides it into known columns. */
@@ -67,7 +72,7 @@ export class CsvTable<Column extends string> {
   private readonly path: string | undefined;
 
   constructor(text: string, layout: CsvLayout, columns: ColumnNames<Column>, path?: string) {
-    const { data, errors } = parseRows(text, layout.delimiter);
+    const { data, errors } = parseRows(removePaddingBeforeQuotes(text, layout), layout.delimiter);
     this.rows = data;
     this.columns = columns;
     this.path = path;

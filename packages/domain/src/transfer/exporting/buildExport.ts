@@ -15,7 +15,7 @@ import type { ExportFile } from './exportFile';
 
 /** An import inflates and parses one file in one step, so this bounds how long the UI waits. */
 const MAX_RECORDS_PER_FILE = 1000;
-const COMPRESSION_LEVEL = 1;
+const COMPRESSION_LEVEL = 2;
 
 type AnyRecord = RecordOf<CollectionName>;
 

@@ -1,8 +1,11 @@
 import { unzipSync, type UnzipFileInfo } from 'fflate';
+import { sumNumbers } from '../../common';
 import { IMPORT_LIMITS, ImportError } from '../importError';
 import { decodeText } from './decodeText';
 
 const ZIP_SIGNATURE = [0x50, 0x4b];
+const MAX_EXPANSION_FACTOR = 1.2;
+const MAX_OVERHEAD_BYTES = 64;
 const MACOS_METADATA_PATTERN = /(^|\/)(__MACOSX\/|\._)/;
 
 export interface ZipArchive {
@@ -18,6 +21,11 @@ export function isZip(bytes: Uint8Array): boolean {
 /** Archives made by some Windows tools separate directories with backslashes. */
 function getEntryPath({ name }: UnzipFileInfo): string {
   return name.replace(/\\/g, '/');
+}
+
+/** Deflate barely expands data. fflate would cut such an entry at its declared size, silently. */
+function isSizeUnderstated({ size, originalSize }: UnzipFileInfo): boolean {
+  return size > originalSize * MAX_EXPANSION_FACTOR + MAX_OVERHEAD_BYTES;
 }
 
 function inflateEntries(
@@ -36,19 +44,20 @@ function inflateEntries(
  * no more for an entry than the directory declares.
  */
 export function openZipArchive(bytes: Uint8Array): ZipArchive {
-  const paths: string[] = [];
-  let unpackedByteCount = 0;
+  const entries: UnzipFileInfo[] = [];
   inflateEntries(bytes, (entry) => {
-    paths.push(getEntryPath(entry));
-    unpackedByteCount += Math.max(entry.originalSize, entry.size);
+    entries.push(entry);
     return false;
   });
-  if (unpackedByteCount > IMPORT_LIMITS.unpackedBytes) {
+  if (sumNumbers(entries.map((entry) => entry.originalSize)) > IMPORT_LIMITS.unpackedBytes) {
     throw new ImportError({ code: 'unpackedTooLarge' });
+  }
+  if (entries.some(isSizeUnderstated)) {
+    throw new ImportError({ code: 'damagedArchive' });
   }
 
   return {
-    paths: paths.filter((path) => !MACOS_METADATA_PATTERN.test(path)),
+    paths: entries.map(getEntryPath).filter((path) => !MACOS_METADATA_PATTERN.test(path)),
     readText(path) {
       const [content] = inflateEntries(bytes, (entry) => getEntryPath(entry) === path);
       if (!content) {

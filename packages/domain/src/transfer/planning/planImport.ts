@@ -38,16 +38,17 @@ export function* planImport(
   context: ImportContext,
 ): Task<ImportPlan> {
   const habits = yield* planHabits(file, account, context);
+  const newHabits = habits.filter(({ status }) => status === 'new').map(({ habit }) => habit);
   const others =
     file.source === 'moonlap'
       ? planOtherRecords(file.records, account, context)
-      : { records: {}, adaptations: listExternalAdaptations(file) };
+      : { records: {}, adaptations: newHabits.length > 0 ? listExternalAdaptations(file) : [] };
   yield 1;
 
   const records: RecordLists = {
     ...EMPTY_RECORD_LISTS,
     ...others.records,
-    habits: habits.filter(({ status }) => status === 'new').map(({ habit }) => habit),
+    habits: newHabits,
     checkIns: habits.flatMap(({ checkIns }) => checkIns),
     checkInNotes: habits.flatMap(({ notes }) => notes),
   };
