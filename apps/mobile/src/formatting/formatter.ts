@@ -1,5 +1,5 @@
 import { getLocalInstant, type LocalDate } from '@moonlap/domain';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import type { LocaleSettings } from '../services/locale/locale';
 
 const DAY_FIRST_PATTERNS = {

@@ -1,4 +1,5 @@
-import { format, isExists } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isExists } from 'date-fns/isExists';
 
 /** A local calendar date, `YYYY-MM-DD`. Two dates compare in calendar order as strings. */
 export type LocalDate = string;

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { addDays, getLocalDate, getLocalInstant, type LocalDate } from '../common';
 import { getWaterProgress, isWaterGoalMet, listWaterReminderTimes } from '../water';
 import type { Reminder, ReminderRecords } from './reminder';

@@ -4,7 +4,7 @@ import NativePicker, {
   type AndroidNativeProps,
   type IOSNativeProps,
 } from '@react-native-community/datetimepicker';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useTheme } from '../../theme';
