@@ -7,9 +7,6 @@ import { PasskeysScreen } from '../screens/account/PasskeysScreen';
 import { CalculatorScreen } from '../screens/calculator/CalculatorScreen';
 import { ChallengeEditorScreen } from '../screens/challenges/ChallengeEditorScreen';
 import { FeedbackScreen } from '../screens/feedback/FeedbackScreen';
-import { FoodScreen } from '../screens/food/FoodScreen';
-import { AllHabitsScreen } from '../screens/habits/AllHabitsScreen';
-import { HabitDetailScreen } from '../screens/habits/HabitDetailScreen';
 import { HabitEditorScreen } from '../screens/habits/HabitEditorScreen';
 import { MeditationScreen } from '../screens/meditation/MeditationScreen';
 import { RemindersScreen } from '../screens/reminders/RemindersScreen';
@@ -20,6 +17,7 @@ import { SprintSummaryScreen } from '../screens/sprint/SprintSummaryScreen';
 import { TransferScreen } from '../screens/transfer/TransferScreen';
 import { WaterScreen } from '../screens/water/WaterScreen';
 import { WeightScreen } from '../screens/weight/WeightScreen';
+import { loadAllHabitsScreen, loadFoodScreen, loadHabitDetailScreen } from './lazyScreens';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -36,14 +34,14 @@ export function RootNavigator(): ReactElement {
       }}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="AllHabits" component={AllHabitsScreen} />
-      <Stack.Screen name="HabitDetail" component={HabitDetailScreen} />
+      <Stack.Screen name="AllHabits" getComponent={loadAllHabitsScreen} />
+      <Stack.Screen name="HabitDetail" getComponent={loadHabitDetailScreen} />
       <Stack.Screen name="SprintSummary" component={SprintSummaryScreen} />
       <Stack.Screen name="Reflection" component={ReflectionScreen} />
       <Stack.Screen name="PastSprints" component={PastSprintsScreen} />
       <Stack.Screen name="Water" component={WaterScreen} />
       <Stack.Screen name="Meditation" component={MeditationScreen} />
-      <Stack.Screen name="Food" component={FoodScreen} />
+      <Stack.Screen name="Food" getComponent={loadFoodScreen} />
       <Stack.Screen name="Weight" component={WeightScreen} />
       <Stack.Screen name="Calculator" component={CalculatorScreen} />
       <Stack.Screen name="Reminders" component={RemindersScreen} />

@@ -1,7 +1,7 @@
 import type { Habit } from '@moonlap/api-client';
 import { getCurrentBreak, isHabitDue, type LocalDate } from '@moonlap/domain';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../hooks/data/useToday';
 import { useBreakActions } from '../../hooks/habits/useBreakActions';
@@ -13,10 +13,14 @@ import { FirstHabitPrompt } from './FirstHabitPrompt';
 import { HabitRow } from './HabitRow';
 import { ReadOnlyBanner } from './ReadOnlyBanner';
 
+/** Fills a phone's screen. The rows below follow in a render that a tap can interrupt. */
+const INITIAL_ROW_COUNT = 8;
+
 export function TodayHabits(): ReactElement {
   const today = useToday();
   const { habits, activeHabits, readOnlyIds } = useHabitList();
   const { endCurrentBreaks } = useBreakActions();
+  const maxRowCount = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
 
   if (habits.length === 0) {
     return <FirstHabitPrompt />;
@@ -39,7 +43,7 @@ export function TodayHabits(): ReactElement {
           message="Enjoy the rest. Your streaks are safe."
         />
       )}
-      {dueHabits.map((habit) => (
+      {dueHabits.slice(0, maxRowCount).map((habit) => (
         <HabitRow key={habit.id} habit={habit} isReadOnly={readOnlyIds.has(habit.id)} />
       ))}
       {dueHabits.some((habit) => readOnlyIds.has(habit.id)) && <ReadOnlyBanner />}

@@ -1,6 +1,6 @@
 import type { Habit } from '@moonlap/api-client';
 import { getCurrentStreak } from '@moonlap/domain';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useCheckInDates } from '../data/useCheckInDates';
 import { useIsHistoryLoaded } from '../data/useIsHistoryLoaded';
 import { useToday } from '../data/useToday';
@@ -9,7 +9,8 @@ import { useToday } from '../data/useToday';
 export function useCurrentStreak(habit: Habit): number | undefined {
   const checkInDates = useCheckInDates(habit.id);
   const today = useToday();
-  const isHistoryLoaded = useIsHistoryLoaded();
+  // Every row counts its streak when the history arrives, so that render must yield to taps.
+  const isHistoryLoaded = useDeferredValue(useIsHistoryLoaded());
   return useMemo(
     () => (isHistoryLoaded ? getCurrentStreak(habit, checkInDates, today) : undefined),
     [habit, checkInDates, today, isHistoryLoaded],
