@@ -3,7 +3,7 @@ import { captureWithText } from '../support/captureWithText';
 import { pressButton } from '../support/device';
 import { restartWithSettings } from '../support/restartWithSettings';
 import { captureScreen, SCENE_EMAIL, test } from '../support/sceneTest';
-import { failStorageReads, writeStoredValue } from '../support/storage';
+import { failStorageReads, writeStoredValues } from '../support/storage';
 import { habitRecords } from './records/habits';
 
 test('sign-in and first sync', async ({ page, openScene }) => {
@@ -56,7 +56,7 @@ test('sign-in and first sync', async ({ page, openScene }) => {
 test('storage errors', async ({ page, openScene }) => {
   await openScene({ isSignedOut: true });
   await page.getByLabel('E-mail address').waitFor();
-  await writeStoredValue(page, FORMAT_VERSION_KEY, '999');
+  await writeStoredValues(page, { [FORMAT_VERSION_KEY]: '999' });
   await page.reload();
   await captureWithText(page, 'Moonlap needs an update', 'storage-newer-format');
 

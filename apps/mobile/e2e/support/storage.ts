@@ -19,18 +19,20 @@ export function readStoredText(page: Page) {
   );
 }
 
-export function writeStoredValue(page: Page, key: string, value: string) {
+export function writeStoredValues(page: Page, values: Record<string, string>) {
   return page.evaluate(
-    ({ databaseName, storeName, key, value }) =>
+    ({ databaseName, storeName, values }) =>
       new Promise<void>((resolve) => {
         const openRequest = indexedDB.open(databaseName);
         openRequest.onsuccess = () => {
           const transaction = openRequest.result.transaction(storeName, 'readwrite');
-          transaction.objectStore(storeName).put(value, key);
+          for (const [key, value] of Object.entries(values)) {
+            transaction.objectStore(storeName).put(value, key);
+          }
           transaction.oncomplete = () => resolve();
         };
       }),
-    { ...LOCATION, key, value },
+    { ...LOCATION, values },
   );
 }
 
