@@ -120,7 +120,7 @@ test('past sprints and the next setup', async ({ page, openScene }) => {
   await captureScreen(page, 'sprint-summary-superseded');
   await pressButton(page, 'Back');
 
-  await pressButton(page, /^2 – 29 November 2026/);
+  await pressButton(page, /^2 – 29 Nov 2026/);
   await captureScreen(page, 'sprint-summary');
   await scrollToHeading(page, 'Against the sprint before');
   await captureScreen(page, 'sprint-summary-comparison');

@@ -17,7 +17,6 @@ test('water on the first day', async ({ page, openScene }) => {
 
 test('water in a typical week', async ({ page, openScene }) => {
   await openScene({ ...WATER_RECORDS, habits: [buildHabit()] });
-  await captureScreen(page, 'water-widget');
 
   await pressButton(page, /^Water, /);
   await captureScreen(page, 'water');

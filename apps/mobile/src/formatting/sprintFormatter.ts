@@ -53,7 +53,8 @@ export function createSprintFormatter(formatter: Formatter, today: LocalDate): S
     const isYearShown = hasYear || endDate.slice(0, 4) < today.slice(0, 4);
     if (startDate.slice(0, 7) === endDate.slice(0, 7)) {
       // The day is the first number in either order: "3 – 30 January" or "January 3 – 30".
-      const endText = formatDate(endDate, isYearShown ? 'dayMonthYear' : 'dayMonth');
+      const yearStyle = hasYear ? 'dayMonthYear' : 'shortDayMonthYear';
+      const endText = formatDate(endDate, isYearShown ? yearStyle : 'dayMonth');
       return endText.replace(/\d+/, (endDay) => `${Number(startDate.slice(8))} – ${endDay}`);
     }
     const hasStartYear = hasYear && startDate.slice(0, 4) !== endDate.slice(0, 4);

@@ -15,7 +15,7 @@ describe('formatCycleDates', () => {
     ['en-GB', '2027-01-03', '3 – 30 January'],
     ['en-US', '2027-01-03', 'January 3 – 30'],
     ['en-GB', '2027-01-14', '14 Jan – 10 Feb'],
-    ['en-US', '2026-11-02', 'November 2 – 29, 2026'],
+    ['en-US', '2026-11-02', 'Nov 2 – 29, 2026'],
     ['en-GB', '2025-12-23', '23 Dec – 19 Jan 2026'],
   ])('in %s, formats a cycle from %s as %s', (languageTag, startDate, expected) => {
     expect(buildFormatter(languageTag).formatCycleDates(buildSprint({ startDate }))).toBe(expected);

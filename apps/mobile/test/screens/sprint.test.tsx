@@ -236,7 +236,7 @@ it('compares a past sprint with the one before', async () => {
     reflections: [buildReflection(later)],
   });
 
-  await pressButton(user, /^1 – 28 November 2026/);
+  await pressButton(user, /^1 – 28 Nov 2026/);
 
   expect(await screen.findByLabelText('Drive, from 1 to 2.5 h')).toBeOnTheScreen();
 });

@@ -78,7 +78,7 @@ function describeHours({ energies, loggedMinutes }: SprintReport): string | unde
 }
 
 function describeHabit({ habit, doneCount, dueCount }: SprintHabitResult, verdict: string): string {
-  return `“${habit.name}” ${verdict}: ${doneCount} of ${dueCount} days.`;
+  return `“${habit.name}” ${verdict}: ${doneCount} of ${dueCount} done.`;
 }
 
 /** Returns the facts that the data supports, the most telling first. */

@@ -57,8 +57,8 @@ describe('the strongest and weakest habit', () => {
 
   it('are named when they differ clearly', () => {
     expect(getFacts({ habits: [guitar, { name: 'Read' }] })).toMatchObject({
-      strongestHabit: '“Read” held best: 21 of 21 days.',
-      weakestHabit: '“Guitar” slipped most: 15 of 21 days.',
+      strongestHabit: '“Read” held best: 21 of 21 done.',
+      weakestHabit: '“Guitar” slipped most: 15 of 21 done.',
     });
   });
 

@@ -67,10 +67,11 @@ export function AnswerFields({ draft }: { draft: ReflectionDraft }): ReactElemen
         />
       ) : (
         <View style={styles.status}>
-          <Icon name="checkmark-circle" size={15} colour={colours.success} />
+          {!hasUnsavedText && <Icon name="checkmark-circle" size={15} colour={colours.success} />}
           <AppText variant="caption" colour="textSecondary" style={styles.statusText}>
-            Saved as you type ·{' '}
-            {hasUnsavedText ? 'shorten to finish' : PROGRESS_TEXTS[countMissingAnswers(answers)]}
+            {hasUnsavedText
+              ? 'Shorten the long answer to finish.'
+              : `Saved as you type · ${PROGRESS_TEXTS[countMissingAnswers(answers)]}`}
           </AppText>
         </View>
       )}

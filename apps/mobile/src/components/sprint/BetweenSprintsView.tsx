@@ -2,7 +2,7 @@ import { listEndedSprints, listPastSprints } from '@moonlap/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useRecords } from '../../hooks/data/useRecords';
-import { Button, Screen, SectionHeader, TabHeader } from '../common';
+import { Button, IconButton, Screen, SectionHeader, TabHeader } from '../common';
 import { LastDecisionCard } from './LastDecisionCard';
 import { OutcomeCard } from './OutcomeCard';
 import { PastSprintRow } from './PastSprintRow';
@@ -16,19 +16,28 @@ export function BetweenSprintsView(): ReactElement {
   const sprints = useRecords('sprints');
   const pastSprints = listPastSprints(sprints);
   const [lastSprint] = listEndedSprints(sprints);
+  const openSetup = (): void => navigation.navigate('SprintSetup');
 
   return (
     <Screen>
       <TabHeader
         title="Sprint"
         overline={lastSprint ? 'Ready when you are' : 'Four weeks, one lap'}
+        actions={
+          <IconButton
+            icon="add"
+            variant="primary"
+            accessibilityLabel="New sprint"
+            onPress={openSetup}
+          />
+        }
       />
       {lastSprint ? <OutcomeCard sprint={lastSprint} /> : <SprintMethod />}
       <LastDecisionCard />
       <Button
         title={lastSprint ? 'Start the next sprint' : 'Start a sprint'}
         icon="flash"
-        onPress={() => navigation.navigate('SprintSetup')}
+        onPress={openSetup}
       />
       {pastSprints.length > 0 && (
         <SectionHeader

@@ -9,6 +9,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSprintFormatter } from '../../hooks/sprint/useSprintFormatter';
 import { useSprintResults } from '../../hooks/sprint/useSprintResults';
+import { useIsCompact } from '../../hooks/ui/useIsCompact';
 import { applyOpacity, createThemedStyles, RADIUS, SPACING } from '../../theme';
 import { AppText, Card, SectionHeader, Skeleton } from '../common';
 
@@ -56,6 +57,7 @@ function MeasureRow({ measure, previous, current, difference }: ComparisonRow): 
   const previousText = formatNumber(previous, 2);
   const currentText = formatNumber(current, 2) + unit;
   const isGain = difference > 0;
+  const isCompact = useIsCompact();
 
   return (
     <View
@@ -63,7 +65,7 @@ function MeasureRow({ measure, previous, current, difference }: ComparisonRow): 
       accessibilityLabel={`${name}, from ${previousText} to ${currentText}`}
       style={styles.row}
     >
-      <AppText weight="semiBold" style={styles.name}>
+      <AppText weight="semiBold" style={isCompact ? styles.nameAbove : styles.name}>
         {name}
       </AppText>
       <AppText variant="label" colour="textSecondary">
@@ -86,6 +88,7 @@ function MeasureRow({ measure, previous, current, difference }: ComparisonRow): 
 const useStyles = createThemedStyles((colours) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   name: { flexGrow: 1 },
+  nameAbove: { width: '100%' },
   difference: {
     minWidth: 56,
     alignItems: 'center',

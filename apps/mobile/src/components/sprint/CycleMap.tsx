@@ -34,7 +34,9 @@ function describePosition(dayNumber: number): string {
       ? 'Reflection tomorrow'
       : `Reflection in ${SPRINT_ACTION_DAYS + 1 - dayNumber} days`;
   }
-  return dayNumber <= SPRINT_CYCLE_DAYS ? 'Reflection week' : 'Only reflection is left';
+  return dayNumber <= SPRINT_CYCLE_DAYS
+    ? `Day ${dayNumber} of ${SPRINT_CYCLE_DAYS}`
+    : 'Only reflection is left';
 }
 
 /** The 28 days of the cycle. A day has a dot for each sphere that got time on it. */

@@ -65,7 +65,7 @@ export function PlanCard({ plan, lastPlan, onChange }: PlanCardProps): ReactElem
         )}
       </View>
       {SPHERES.map((sphere) => (
-        <View key={sphere} style={!isCompact && styles.row}>
+        <View key={sphere} style={isCompact ? styles.stacked : styles.row}>
           <View style={!isCompact && styles.label}>
             <SphereLabel
               sphere={sphere}
@@ -108,6 +108,7 @@ const useStyles = createThemedStyles((colours) => ({
   bar: { flexDirection: 'row', gap: 3, marginVertical: SPACING.xs },
   segment: { height: 12, borderRadius: RADIUS.round, backgroundColor: colours.surfaceMuted },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  stacked: { gap: SPACING.sm, marginBottom: SPACING.sm },
   label: { flex: 1 },
   lastPlan: { marginTop: SPACING.xs },
 }));

@@ -16,6 +16,7 @@ interface SpherePickerProps {
 
 export function SpherePicker({ energies, value, onChange }: SpherePickerProps): ReactElement {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const { formatDuration, formatHours } = useSprintFormatter();
 
   function describeRemainder(minutes: number): string {
@@ -31,7 +32,7 @@ export function SpherePicker({ energies, value, onChange }: SpherePickerProps): 
     <View
       role="radiogroup"
       accessibilityLabel="Sphere"
-      style={[styles.row, useIsCompact() && styles.stacked]}
+      style={[styles.options, !isCompact && styles.row]}
     >
       {energies.map(({ sphere, remainingMinutes }) => {
         const isSelected = sphere === value;
@@ -47,10 +48,19 @@ export function SpherePicker({ energies, value, onChange }: SpherePickerProps): 
             aria-checked={isSelected}
             accessibilityLabel={`${SPHERE_NAMES[sphere]}, ${detail}`}
             onPress={() => onChange(sphere)}
-            style={[styles.option, isSelected && selectedStyle]}
+            style={[
+              styles.option,
+              isCompact ? styles.wideOption : styles.narrowOption,
+              isSelected && selectedStyle,
+            ]}
           >
             <SphereDot sphere={sphere} />
-            <AppText weight="bold" style={styles.name}>
+            <AppText
+              weight="bold"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={isCompact ? styles.wideName : styles.narrowName}
+            >
               {SPHERE_NAMES[sphere]}
             </AppText>
             <AppText
@@ -68,17 +78,21 @@ export function SpherePicker({ energies, value, onChange }: SpherePickerProps): 
 }
 
 const useStyles = createThemedStyles((colours) => ({
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  stacked: { flexDirection: 'column' },
+  options: { gap: SPACING.sm },
+  row: { flexDirection: 'row' },
   option: {
-    flexGrow: 1,
-    flexShrink: 1,
-    width: '100%',
     alignItems: 'center',
-    paddingVertical: SPACING.md + 2,
     borderRadius: RADIUS.card,
     borderWidth: 2,
     borderColor: colours.border,
   },
-  name: { marginTop: SPACING.xs + 2, fontSize: 14 },
+  narrowOption: { flex: 1, paddingVertical: SPACING.md + 2 },
+  narrowName: { marginTop: SPACING.xs + 2, fontSize: 14 },
+  wideOption: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+    padding: SPACING.md,
+  },
+  wideName: { flexGrow: 1, fontSize: 14 },
 }));

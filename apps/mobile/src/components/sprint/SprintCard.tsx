@@ -126,14 +126,18 @@ function RunningSprintCard({ sprint }: { sprint: Sprint }): ReactElement {
           </AppText>
           <AppText variant="title" colour="onGradient">
             {title}
-            <AppText colour="onGradientSecondary" style={styles.titleSuffix}>
+            <AppText
+              colour="onGradientSecondary"
+              maxFontSizeMultiplier={1.4}
+              style={styles.titleSuffix}
+            >
               {titleSuffix}
             </AppText>
           </AppText>
           <View style={styles.strip}>
             <SegmentStrip {...strip} />
           </View>
-          <AppText variant="label" colour="onGradientSecondary" numberOfLines={1}>
+          <AppText variant="label" colour="onGradientSecondary" numberOfLines={2}>
             {footnote}
           </AppText>
         </View>

@@ -27,7 +27,7 @@ export const SprintOverview = memo(function SprintOverview({
   sprint,
   onOpenSheet,
 }: SprintOverviewProps): ReactElement {
-  const today = useToday();
+  const isInReflection = isReflectionOpen(sprint, useToday());
   const { logs, energies, isLoading } = useSprintEnergy(sprint);
   const { formatCycleDates, formatStatus } = useSprintFormatter();
 
@@ -35,7 +35,7 @@ export const SprintOverview = memo(function SprintOverview({
     <Screen>
       <TabHeader
         overline={formatCycleDates(sprint)}
-        title={formatStatus(sprint)}
+        title={isInReflection ? 'Reflection' : formatStatus(sprint)}
         actions={
           <IconButton
             icon="ellipsis-horizontal"
@@ -44,7 +44,7 @@ export const SprintOverview = memo(function SprintOverview({
           />
         }
       />
-      {isReflectionOpen(sprint, today) && <ReflectionPromptCard sprint={sprint} />}
+      {isInReflection && <ReflectionPromptCard sprint={sprint} />}
       {isLoading ? (
         <Skeleton height={262} />
       ) : (

@@ -8,7 +8,7 @@ import { AppText, Card, SectionHeader } from '../common';
 import { THEME_NAMES, ThemeOption } from './ThemeOption';
 
 const MIN_COLUMN_WIDTH = 62;
-const WRAPPED_COLUMN_COUNT = 3;
+
 /** The screen's and the card's padding, less the grid's negative margin. */
 const HORIZONTAL_INSET = 4 * SPACING.lg - 2 * SPACING.xs;
 
@@ -24,7 +24,7 @@ export function ThemePicker(): ReactElement {
   const themeIds = listOfferedThemes(access);
   const chosenAvailability = getThemeAvailability(chosenThemeId, access);
   const doesOneRowFit = themeIds.length * MIN_COLUMN_WIDTH * fontScale <= width - HORIZONTAL_INSET;
-  const columnPercent = 99.9 / (doesOneRowFit ? themeIds.length : WRAPPED_COLUMN_COUNT);
+  const columnPercent = 99.9 / (doesOneRowFit ? themeIds.length : Math.ceil(themeIds.length / 2));
 
   return (
     <Card>

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatWaterProgress } from '../../formatting/waterText';
 import { useToday } from '../../hooks/data/useToday';
+import { useIsCompact } from '../../hooks/ui/useIsCompact';
 import { useWaterActions } from '../../hooks/water/useWaterActions';
 import { useWaterProgress } from '../../hooks/water/useWaterProgress';
 import { ACCENT_COLOURS, SPACING, useTheme } from '../../theme';
@@ -15,6 +16,7 @@ export function WaterWidget(): ReactElement {
   const { colours } = useTheme();
   const progress = useWaterProgress(useToday());
   const { addGlass } = useWaterActions();
+  const isCompact = useIsCompact();
   const progressText = formatWaterProgress(progress);
 
   return (
@@ -24,7 +26,7 @@ export function WaterWidget(): ReactElement {
         onPress={() => navigation.navigate('Water')}
         style={styles.summary}
       >
-        <IconBadge icon="water" colour={ACCENT_COLOURS.water} />
+        {!isCompact && <IconBadge icon="water" colour={ACCENT_COLOURS.water} />}
         <View style={styles.progress}>
           <View style={styles.titles}>
             <AppText weight="bold">Water</AppText>
