@@ -1,11 +1,15 @@
 import { useEffect } from 'react';
 import { useServices } from './useServices';
 
-/** Deletes exported and picked files from the cache when a session starts and when it ends. */
+/** Deletes exports, picked files and photos from the cache when a session starts and when it ends. */
 export function useTemporaryFileCleanup(): void {
-  const { documents } = useServices();
+  const { camera, documents } = useServices();
   useEffect(() => {
-    void documents.deleteTemporaryFiles();
-    return () => void documents.deleteTemporaryFiles();
-  }, [documents]);
+    function deleteFiles(): void {
+      void camera.deleteTemporaryFiles();
+      void documents.deleteTemporaryFiles();
+    }
+    deleteFiles();
+    return deleteFiles;
+  }, [camera, documents]);
 }
