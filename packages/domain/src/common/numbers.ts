@@ -1,8 +1,8 @@
 const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
 /** "1,200" is 1200 in English and 1.2 in German. */
 const AMBIGUOUS_PATTERN = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
-/** The code points of zero in the Arabic-Indic, Persian, Devanagari and full-width digits. */
-const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0xff10];
+/** The code points of zero in Arabic-Indic, Persian, Devanagari, Bengali, Burmese and full-width digits. */
+const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0x1040, 0xff10];
 
 function convertToAsciiDigit(character: string): string {
   const codePoint = character.charCodeAt(0);

@@ -1,0 +1,24 @@
+import { openTab } from '../support/device';
+import { captureScreen, test } from '../support/sceneTest';
+import { FOOD_RECORDS } from './records/food';
+import { habitRecords } from './records/habits';
+import { sprintRecords } from './records/sprint';
+import { WATER_RECORDS } from './records/water';
+import { weightRecords } from './records/weight';
+
+test('Today and Profile with every kind of record', async ({ page, openScene }) => {
+  await openScene({
+    plan: 'premium',
+    ...habitRecords,
+    ...sprintRecords,
+    ...WATER_RECORDS,
+    ...FOOD_RECORDS,
+    ...weightRecords,
+  });
+  await captureScreen(page, 'today');
+
+  await openTab(page, 'Profile');
+  await captureScreen(page, 'profile');
+  await page.getByRole('button', { name: 'Delete account' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'profile-end');
+});
