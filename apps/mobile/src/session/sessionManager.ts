@@ -50,6 +50,7 @@ export class SessionManager {
   private readonly databases: DatabasePool;
   private lastOperation: Promise<void> = Promise.resolve();
   private isDisposed = false;
+  private hasFetchedRemoteConfig = false;
 
   constructor(private readonly services: CoreServices) {
     this.publicApi = createApiClient(services.httpClient);
@@ -148,7 +149,9 @@ export class SessionManager {
   }
 
   updateRemoteConfig(remoteConfig: RemoteConfig): void {
-    if (JSON.stringify(remoteConfig) !== JSON.stringify(this.state.getState().remoteConfig)) {
+    const currentText = JSON.stringify(this.state.getState().remoteConfig);
+    if (!this.hasFetchedRemoteConfig || JSON.stringify(remoteConfig) !== currentText) {
+      this.hasFetchedRemoteConfig = true;
       this.state.setState({ remoteConfig });
       this.enqueueOperation(() => this.storage.saveRemoteConfig(remoteConfig)).catch(
         this.errors.emit,
@@ -182,7 +185,10 @@ export class SessionManager {
         this.state.setState({ session: { status: 'storageError', reason: 'newerFormat' } });
         return;
       }
-      this.state.setState({ remoteConfig });
+      // A configuration that was fetched in the meantime is newer than the stored one.
+      if (!this.hasFetchedRemoteConfig) {
+        this.state.setState({ remoteConfig });
+      }
       const { tokenStorage } = this.services;
       const token = storedSession?.status === 'active' ? await tokenStorage.readToken() : null;
       if (storedSession && token !== null) {

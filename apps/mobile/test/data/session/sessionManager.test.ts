@@ -38,6 +38,15 @@ it('keeps the updated user and configuration for an offline launch', async () =>
   expect(device.manager.state.getState().remoteConfig.activeThemes).toEqual(['winter']);
 });
 
+it('keeps a configuration that arrives while the session is being restored', async () => {
+  const manager = getSessionManager(buildFakeCoreServices());
+
+  manager.updateRemoteConfig({ freeChallengesUntil: '2027-06-01', activeThemes: ['winter'] });
+  await manager.getReadyAccount();
+
+  expect(manager.state.getState().remoteConfig.activeThemes).toEqual(['winter']);
+});
+
 it('deletes a token that outlived an uninstall', async () => {
   const device = await startDevice();
   device.storage.entries.clear();
