@@ -7,6 +7,7 @@ import { PasskeysScreen } from '../screens/account/PasskeysScreen';
 import { CalculatorScreen } from '../screens/calculator/CalculatorScreen';
 import { ChallengeEditorScreen } from '../screens/challenges/ChallengeEditorScreen';
 import { FeedbackScreen } from '../screens/feedback/FeedbackScreen';
+import { AllHabitsScreen } from '../screens/habits/AllHabitsScreen';
 import { HabitEditorScreen } from '../screens/habits/HabitEditorScreen';
 import { MeditationScreen } from '../screens/meditation/MeditationScreen';
 import { RemindersScreen } from '../screens/reminders/RemindersScreen';
@@ -17,7 +18,7 @@ import { SprintSummaryScreen } from '../screens/sprint/SprintSummaryScreen';
 import { TransferScreen } from '../screens/transfer/TransferScreen';
 import { WaterScreen } from '../screens/water/WaterScreen';
 import { WeightScreen } from '../screens/weight/WeightScreen';
-import { loadAllHabitsScreen, loadFoodScreen, loadHabitDetailScreen } from './lazyScreens';
+import { loadFoodScreen, loadHabitDetailScreen } from './lazyScreens';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -34,7 +35,7 @@ export function RootNavigator(): ReactElement {
       }}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="AllHabits" getComponent={loadAllHabitsScreen} />
+      <Stack.Screen name="AllHabits" component={AllHabitsScreen} />
       <Stack.Screen name="HabitDetail" getComponent={loadHabitDetailScreen} />
       <Stack.Screen name="SprintSummary" component={SprintSummaryScreen} />
       <Stack.Screen name="Reflection" component={ReflectionScreen} />

@@ -1,13 +1,8 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- React Navigation's `getComponent` is synchronous */
 // These screens import large libraries, so their modules are evaluated at first use, not at launch.
 
-type AllHabitsModule = typeof import('../screens/habits/AllHabitsScreen');
 type HabitDetailModule = typeof import('../screens/habits/HabitDetailScreen');
 type FoodModule = typeof import('../screens/food/FoodScreen');
-
-export function loadAllHabitsScreen(): AllHabitsModule['AllHabitsScreen'] {
-  return require('../screens/habits/AllHabitsScreen').AllHabitsScreen;
-}
 
 export function loadHabitDetailScreen(): HabitDetailModule['HabitDetailScreen'] {
   return require('../screens/habits/HabitDetailScreen').HabitDetailScreen;
