@@ -78,7 +78,6 @@ export const changeCodeSchema = z
     'habit_read_only',
     'habit_deleted',
     'parent_missing',
-    'premium_required',
     'quota_exceeded',
     'habit_archived_by_limit',
     'sprint_superseded',

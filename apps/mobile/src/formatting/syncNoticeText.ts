@@ -23,7 +23,6 @@ const REJECTION_REASONS: Partial<Record<SyncNoticeCode, string>> = {
   habit_read_only: 'Habits beyond the first three are read-only on the free plan.',
   habit_deleted: 'It was deleted on another device.',
   parent_missing: 'Its habit or sprint is no longer in your account.',
-  premium_required: 'That needs Premium.',
   quota_exceeded: 'Your account has no room for more of these.',
 };
 
