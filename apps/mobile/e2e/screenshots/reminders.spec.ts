@@ -61,7 +61,7 @@ test('"Done" on yesterday’s reminder on the free plan', async ({ page, openSce
   await page.getByLabel('Today tab').waitFor();
   await pressButton(page, 'Developer menu');
   await page.getByRole('button', { name: 'Deliver' }).first().click();
-  await captureScreen(page, 'reminders-developer-menu');
+  await captureScreen(page, 'developer-menu');
 
   await page.clock.setSystemTime(addHours(new Date(), 15));
   await pressButton(page, 'Done');

@@ -1,10 +1,11 @@
 import { FORMAT_VERSION_KEY } from '../../src/store/storageKeys';
 import { captureWithText } from '../support/captureWithText';
-import { pressButton } from '../support/device';
+import { openTab, pressButton } from '../support/device';
 import { restartWithSettings } from '../support/restartWithSettings';
 import { captureScreen, SCENE_EMAIL, test } from '../support/sceneTest';
 import { failStorageReads, writeStoredValues } from '../support/storage';
 import { habitRecords } from './records/habits';
+import { sprintRecords } from './records/sprint';
 
 test('sign-in and first sync', async ({ page, openScene }) => {
   const { server } = await openScene({ isSignedOut: true, ...habitRecords });
@@ -65,6 +66,19 @@ test('storage errors', async ({ page, openScene }) => {
   await captureWithText(page, 'We couldn’t open your data', 'storage-unreadable');
 });
 
+test('a crash', async ({ page, openScene }) => {
+  await openScene(sprintRecords);
+  await page.evaluate(() =>
+    Object.defineProperty(Intl.NumberFormat.prototype, 'format', {
+      get() {
+        throw new Error('Simulated failure during a render');
+      },
+    }),
+  );
+  await openTab(page, 'Sprint');
+  await captureWithText(page, 'Something went wrong', 'crash');
+});
+
 test('developer menu', async ({ page, openScene }) => {
   await openScene({ isSignedOut: true });
   await restartWithSettings(page, { isMenuHidden: false });
@@ -76,6 +90,4 @@ test('developer menu', async ({ page, openScene }) => {
 
   await pressButton(page, 'premium@moonlap.test');
   await page.getByLabel('Today tab').waitFor();
-  await pressButton(page, 'Developer menu');
-  await captureWithText(page, 'Lapse the subscription', 'developer-menu');
 });

@@ -20,16 +20,15 @@ function listReceivedMessages({ server }: RenderedApp) {
   return server.getFeedback(TEST_EMAIL).map(({ message }) => message);
 }
 
-it('names the limit beside a message that is too short or too long', async () => {
+it.each([
+  ['short', '  Too short  ', 'Tell us a little more: at least 10 characters.'],
+  ['long', 'a'.repeat(2001), 'Keep it to 2000 characters or fewer.'],
+])('names the limit beside a message that is too %s', async (_, message, expected) => {
   const { user } = await openFeedback();
 
-  await sendMessage(user, '  Too short  ');
-  expect(
-    await screen.findByText('Tell us a little more: at least 10 characters.'),
-  ).toBeOnTheScreen();
+  await sendMessage(user, message);
 
-  await sendMessage(user, 'a'.repeat(2001));
-  expect(await screen.findByText('Keep it to 2000 characters or fewer.')).toBeOnTheScreen();
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
 
 it('asks before a draft is discarded', async () => {

@@ -45,20 +45,27 @@ it('names each phase of the breath, with a haptic when that is on', async () => 
   expect(app.services.haptics.playImpact).toHaveBeenCalledTimes(3);
 });
 
-it('stops the time and the sound, and lets the screen lock, while paused', async () => {
+it('stops the sound and lets the screen lock while paused', async () => {
+  const { user, services } = await beginMeditation();
+
+  await pressButton(user, 'Pause');
+
+  expect(services.audio.state.isPlaying).toBe(false);
+  expect(services.keepAwake.setEnabled).toHaveBeenLastCalledWith(false);
+});
+
+it('resumes with the time that remained at the pause', async () => {
   const app = await beginMeditation();
   const { audio, keepAwake, clock } = app.services;
   await skipSeconds(app, 138);
-
   await pressButton(app.user, 'Pause');
-  expect(audio.state.isPlaying).toBe(false);
-  expect(keepAwake.setEnabled).toHaveBeenLastCalledWith(false);
-
   clock.advanceBy(3_600_000);
+
   await pressButton(app.user, 'Resume');
+
+  expect(screen.getByText('7:42')).toBeOnTheScreen();
   expect(audio.state.isPlaying).toBe(true);
   expect(keepAwake.setEnabled).toHaveBeenLastCalledWith(true);
-  expect(screen.getByText('7:42')).toBeOnTheScreen();
 });
 
 it('scenario 19: shows the closing screen after the time ran out on a locked phone', async () => {

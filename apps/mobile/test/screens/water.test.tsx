@@ -24,6 +24,13 @@ it('adds a glass offline, keeps it across a restart and syncs it later', async (
   expect(await getSyncedRecords('waterDays')).toMatchObject([
     { date: '2027-01-13', glasses: 1, goal: 8 },
   ]);
+});
+
+it('does not store the default settings with a glass', async () => {
+  const { user, getSyncedRecords } = await renderApp();
+
+  await pressButton(user, '+1 glass');
+
   expect(await getSyncedRecords('waterSettings')).toEqual([]);
 });
 

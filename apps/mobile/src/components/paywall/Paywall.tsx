@@ -74,9 +74,13 @@ export function Paywall({ reason, onPremium, onClose }: PaywallProps): ReactElem
         accessibilityLabel="Loading the prices"
         style={styles.skeletons}
       >
-        <Skeleton height={98} />
+        <View style={styles.plans}>
+          <Skeleton height={94} width="48%" />
+          <Skeleton height={94} width="48%" />
+        </View>
         <Skeleton height={52} />
-        <Skeleton height={64} />
+        <Skeleton height={12} />
+        <Skeleton height={12} width="60%" />
       </View>
     );
   }
@@ -90,4 +94,7 @@ export function Paywall({ reason, onPremium, onClose }: PaywallProps): ReactElem
   );
 }
 
-const styles = StyleSheet.create({ skeletons: { gap: SPACING.md } });
+const styles = StyleSheet.create({
+  skeletons: { gap: SPACING.md, paddingBottom: SPACING.xxl },
+  plans: { flexDirection: 'row', justifyContent: 'space-between' },
+});

@@ -26,7 +26,7 @@ export function AccountScreen(): ReactElement {
       <GradientCard style={styles.card}>
         {!isCompact && <Logo size={52} />}
         <View style={styles.texts}>
-          <AppText variant="heading" colour="onGradient" selectable>
+          <AppText variant="heading" colour="onGradient" maxFontSizeMultiplier={1.4} selectable>
             {email}
           </AppText>
           <AppText variant="label" colour="onGradientSecondary">

@@ -17,6 +17,7 @@ export function PastSprintsScreen({ navigation }: RootScreenProps<'PastSprints'>
       <FlatList
         data={listPastSprints(useRecords('sprints'))}
         renderItem={({ item }) => <PastSprintRow sprint={item} />}
+        windowSize={5}
         contentContainerStyle={useScreenContentStyle()}
         ListEmptyComponent={
           <EmptyState
