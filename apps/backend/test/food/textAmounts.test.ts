@@ -94,6 +94,7 @@ it('returns a scan within the contract for any text', () => {
   const fragment = fc.oneof(
     fc.constantFrom('egg', 'ham', 'sandwich', 'milk', 'latte', 'water', 'salt', 'swordfish', '🍕'),
     fc.constantFrom('and', 'with', 'no', 'a', 'half', 'x', 'g', 'kg', 'cup', 'large', ',', '('),
+    fc.constantFrom('porridge', 'smoothie', 'oats', 'rye', 'on', 'made with', ':', ')'),
     fc.constantFrom('0', '1/0', '0.001', '2,5', '½', '9'.repeat(300), 'constructor'),
     fc.string({ unit: 'binary', maxLength: 6 }),
   );

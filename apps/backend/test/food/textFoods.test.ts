@@ -47,6 +47,66 @@ describe('naming a food', () => {
   });
 });
 
+describe('a list after a dish', () => {
+  it.each([
+    ['porridge (50 g oats, 200 ml milk)', '50 g oats, 200 ml milk'],
+    ['porridge made with 50 g oats and honey', '50 g oats and honey'],
+    ['porridge with 50 g oats and 200 ml milk', '50 g oats, 200 ml milk'],
+    ['smoothie: 1 banana, 200 ml milk', '1 banana, 200 ml milk'],
+    ['smoothie:\n1 banana\n200 ml milk', '1 banana, 200 ml milk'],
+    ['Lunch: stir fry - 150 g chicken, broccoli', '150 g chicken, broccoli'],
+    ['pancakes (100 g flour, 2 eggs), coffee', '100 g flour, 2 eggs, coffee'],
+    ['ham sandwich (2 slices of bread, butter)', 'ham, 2 slices of bread, butter'],
+  ])('replaces the dish of %j, whose recipe it is', (text, ingredientText) => {
+    expect(scanText(text)).toEqual(scanText(ingredientText));
+  });
+
+  it.each([
+    ['toast (10 g butter, 1 tbsp jam)', 'Toast, white'],
+    ['pancakes (1 banana, 2 tbsp maple syrup)', 'Pancakes'],
+    ['soup (tomato, basil)', 'Vegetable soup'],
+    ['smoothie with a banana', 'Smoothie'],
+    ['smoothie. Snack: 2 apples, 1 banana', 'Smoothie'],
+    ['latte (oat milk, sugar)', 'Latte with oat milk'],
+  ])('keeps the dish of %j, whose recipe it is not', (text, expectedName) => {
+    expect(listNames(text)[0]).toBe(expectedName);
+  });
+
+  it("replaces the recipe's measure of a single ingredient", () => {
+    const { items } = scanText('porridge (145 g oats)');
+
+    expect(items).toMatchObject([{ kcal: getKcal('porridge') + getKcal('100 g oats') }]);
+  });
+});
+
+describe('a bread beside a dish', () => {
+  it.each([
+    ['turkey sandwich on rye', ['Turkey sandwich on rye bread']],
+    ['rye turkey sandwich', ['Turkey sandwich on rye bread']],
+    ['BLT with wholemeal bread', ['BLT on wholemeal bread']],
+    ['ham sandwich with mustard on a bagel', ['Ham sandwich on bagel', 'Mustard']],
+    ['hot dog in a bun', ['Hot dog']],
+  ])('is part of the dish in %j', (text, expectedNames) => {
+    expect(listNames(text)).toEqual(expectedNames);
+  });
+
+  it.each([
+    ['ham sandwich with garlic bread', 'Garlic bread'],
+    ['ham sandwich and beans on toast', 'Toast, white'],
+    ['soup with bread', 'Bread, white'],
+  ])('is an item of its own in %j', (text, expectedName) => {
+    expect(listNames(text).at(-1)).toBe(expectedName);
+  });
+
+  it("changes the dish's nutrients and keeps its portion", () => {
+    const ingredientKcal = getKcal('a bagel') + getKcal('7 g butter') + getKcal('50 g ham');
+
+    expect(scanText('ham sandwich on a bagel').items).toMatchObject([
+      { portion: '1 sandwich', kcal: expect.closeTo(ingredientKcal, -1) },
+    ]);
+  });
+});
+
 describe('typos', () => {
   it.each([
     ['chiken brest', 'Chicken breast'],

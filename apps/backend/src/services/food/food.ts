@@ -1,3 +1,5 @@
+import pluralize from 'pluralize';
+
 export interface Nutrients {
   kcal: number;
   protein: number;
@@ -29,6 +31,11 @@ export interface Food {
 /** Returns "egg" for "Egg, boiled". */
 export function getMainName({ name }: Food): string {
   return (name.split(',')[0] ?? '').toLowerCase();
+}
+
+/** Returns true for two variants of one food, such as "Egg, boiled" and "Eggs, scrambled". */
+export function isSameKind(first: Food, second: Food): boolean {
+  return pluralize.singular(getMainName(first)) === pluralize.singular(getMainName(second));
 }
 
 /** Returns "boiled egg" for "Egg, boiled". */

@@ -91,7 +91,7 @@ function formatQuantity(quantity: number): string {
 
 /** Returns what one item of `food` is called: "pancake" for "Pancakes, blueberry". */
 function getItemNoun(food: Food): string {
-  const [mainName = ''] = food.name.split(/,| with | without /);
+  const [mainName = ''] = food.name.split(/,| on (?!the )| with | without /);
   return pluralize.singular(mainName.toLowerCase().split(' ').at(-1) ?? '');
 }
 

@@ -1,9 +1,11 @@
 import type { Catalogue } from '../catalogue/catalogue.js';
 import { findPortion } from '../portions.js';
 import { parseAmount } from './amountParser.js';
+import { moveLeadingBread } from './breadChoices.js';
 import type { Clause } from './clauses.js';
 import type { Dictionary } from './dictionary.js';
 import {
+  getOffset,
   isEmoji,
   isFoodLexeme,
   isPluralLexeme,
@@ -44,6 +46,7 @@ function buildMention(lexeme: FoodLexeme, clause: Clause, catalogue: Catalogue):
     connector: clause.connector,
     food: catalogue.findFood(words) ?? lexeme.food,
     words,
+    offset: getOffset([lexeme]),
     alternatives: catalogue.listAlternatives(words),
     amount: {},
     isPlural: isPluralLexeme(lexeme),
@@ -82,13 +85,21 @@ function findUsdaMention(clause: Clause, sources: ResolverSources): Mention | un
   const lexemes = clause.lexemes.filter(({ kind }) => kind === 'food' || kind === 'unknown');
   const words = listWords(lexemes);
   // The table has fish named "spot" and "drum", which is not what those words usually mean.
-  const isEverydayWord = words.length === 1 && sources.dictionary.commonWords.has(words[0] ?? '');
-  if (isEverydayWord) return undefined;
+  const isCommonWord = words.length === 1 && sources.dictionary.commonWords.has(words[0] ?? '');
+  if (isCommonWord) return undefined;
   const requiredNameWord = lexemes.every(isFoodLexeme) ? words.at(-1) : undefined;
   const [food, ...alternatives] = sources.usdaSearch.searchFoods(words, requiredNameWord);
-  const { connector } = clause;
-  const isPlural = lexemes.slice(-1).some(isPluralLexeme);
-  return food && { connector, food, words, alternatives, amount: {}, isPlural, modifiers: [] };
+  if (!food) return undefined;
+  return {
+    connector: clause.connector,
+    food,
+    words,
+    offset: getOffset(lexemes),
+    alternatives,
+    amount: {},
+    isPlural: lexemes.slice(-1).some(isPluralLexeme),
+    modifiers: [],
+  };
 }
 
 /** In "apple watch" and "coffee table", the food only describes another noun. */
@@ -130,7 +141,7 @@ function applyAmount(mentions: Mention[], clause: Clause, vocabulary: Vocabulary
 }
 
 export function resolveClause(clause: Clause, sources: ResolverSources): ResolvedClause {
-  const mentions = listCatalogueMentions(clause, sources);
+  const mentions = moveLeadingBread(listCatalogueMentions(clause, sources), sources);
   const unknownRuns = listUnknownRuns(clause);
   const needsSearch = unknownRuns.length > 0 || mentions.length > 1;
   const isContextOnly = clause.connector === 'context' && mentions.length === 0;

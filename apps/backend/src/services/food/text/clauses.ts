@@ -2,7 +2,7 @@ import { isExactUnit } from './amountParser.js';
 import { isFoodLexeme, type Lexeme } from './lexer.js';
 
 /** How a clause relates to the one before it. data/food/words.txt lists the connectors. */
-export type Connector = 'separator' | 'and' | 'with' | 'without' | 'context';
+export type Connector = 'separator' | 'and' | 'on' | 'with' | 'without' | 'context';
 
 /** The words about one food and its amount. */
 export interface Clause {
@@ -82,7 +82,7 @@ function hasKind({ lexemes }: Clause, ...kinds: Lexeme['kind'][]): boolean {
 
 /** "About 150 g" is a detail of a food. "I had 3" and "for one" are remarks. */
 function isDetail(clause: Clause): boolean {
-  const isAttached = clause.connector === 'separator' || clause.connector === 'with';
+  const isAttached = ['separator', 'on', 'with'].includes(clause.connector);
   return isAttached && (hasKind(clause, 'unit') || !hasKind(clause, 'filler'));
 }
 

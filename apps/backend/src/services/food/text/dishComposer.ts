@@ -1,8 +1,9 @@
 import { getMainName, replaceIngredients, type Food, type Ingredient } from '../food.js';
 import { findPortion } from '../portions.js';
+import { applyBreadChoices } from './breadChoices.js';
 import type { Lexicon } from './lexer.js';
 import { buildModifiedName, canModifyDish, hasAmount, type Mention } from './mention.js';
-import { applyExclusions, applyMilkChoices, replaceProtein } from './recipeChanges.js';
+import { applyExclusions, applyIngredientChoices, replaceProtein } from './recipeChanges.js';
 import { splitIntoWords } from './tokeniser.js';
 
 const MAX_FILLING_GRAMS = 70;
@@ -62,13 +63,19 @@ function findIngredientUnit(dish: Mention, food: Food): string | undefined {
 function applyIngredientUnits(mentions: Mention[]): Mention[] {
   const dishes: Mention[] = [];
   for (const mention of mentions) {
-    const host = dishes.at(-1);
-    const hostUnit = host && mention.connector === 'with' && findIngredientUnit(host, mention.food);
+    const previousDish = dishes.at(-1);
+    const previousDishUnit =
+      previousDish &&
+      mention.connector === 'with' &&
+      findIngredientUnit(previousDish, mention.food);
     const ownUnit = mention.modifiers
       .map((food) => findIngredientUnit(mention, food))
       .find(Boolean);
-    if (hostUnit && hasAmount(mention)) {
-      dishes[dishes.length - 1] = { ...host, amount: { ...mention.amount, unit: hostUnit } };
+    if (previousDishUnit && hasAmount(mention)) {
+      dishes[dishes.length - 1] = {
+        ...previousDish,
+        amount: { ...mention.amount, unit: previousDishUnit },
+      };
     } else if (ownUnit && (mention.amount.quantity ?? 0) > 1) {
       const modifiers = mention.modifiers.filter((food) => !findIngredientUnit(mention, food));
       dishes.push({ ...mention, modifiers, amount: { ...mention.amount, unit: ownUnit } });
@@ -96,14 +103,14 @@ function fillBase(mention: Mention, nextMention: Mention | undefined, base: Food
   return isFilledNext && isFilledByDefault ? { ...mention, food: base } : mention;
 }
 
-/** Applies fillings, milks and exclusions, and returns the mentions that were eaten. */
+/** Applies fillings, breads, milks and exclusions, and returns the mentions that were eaten. */
 export function composeDishes(mentions: Mention[], lexicon: Lexicon): Mention[] {
   const dishes = applyIngredientUnits(absorbLeadingIngredients(mentions, lexicon));
   const filledMentions = dishes.map((mention, index) => {
     const base = lexicon.catalogue.findBase(mention.words);
     return base ? fillBase(mention, dishes[index + 1], base) : replaceProtein(mention);
   });
-  return applyExclusions(applyMilkChoices(filledMentions)).filter(
+  return applyExclusions(applyIngredientChoices(applyBreadChoices(filledMentions, lexicon))).filter(
     ({ amount }) => (amount.quantity ?? 1) > 0,
   );
 }

@@ -11,30 +11,30 @@ const IMPLIED_PLURAL_QUANTITY = 2;
 const PER_ITEM_TOPPING_CATEGORIES = new Set(['bread', 'drinks']);
 const TOPPING_CATEGORIES = new Set(['condiments', 'dairy', 'fruit', 'meat', 'nuts', 'vegetables']);
 
-function getToppingAmount(food: Food, host: Mention): Amount | undefined {
-  const isInDrink = host.food.category === 'drinks';
+function getToppingAmount(food: Food, dish: Mention): Amount | undefined {
+  const isInDrink = dish.food.category === 'drinks';
   const portion = findPortion(food, isInDrink ? ['splash'] : ['topping']);
-  const { quantity = 1, unit = '' } = host.amount;
+  const { quantity = 1, unit = '' } = dish.amount;
   const isPerItem =
-    PER_ITEM_TOPPING_CATEGORIES.has(host.food.category) && !ABBREVIATED_UNITS.has(unit);
+    PER_ITEM_TOPPING_CATEGORIES.has(dish.food.category) && !ABBREVIATED_UNITS.has(unit);
   return portion && { quantity: isPerItem ? quantity : 1, unit: portion.unit };
 }
 
-/** Fills in an amount that was not typed. `host` is the food that this one came "with". */
-function inferAmount(mention: Mention, host?: Mention): Amount {
+/** Fills in an amount that was not typed. `dish` is the food that this one came "with". */
+function inferAmount(mention: Mention, dish?: Mention): Amount {
   const { food, amount, isPlural } = mention;
   if (hasAmount(mention)) return amount;
-  const toppingAmount = host && getToppingAmount(food, host);
+  const toppingAmount = dish && getToppingAmount(food, dish);
   if (toppingAmount) return { ...toppingAmount, size: amount.size };
   const isCounted = isPlural && isCountUnit(food.portions[0].unit);
   return isCounted ? { ...amount, quantity: IMPLIED_PLURAL_QUANTITY } : amount;
 }
 
-function buildItem(mention: Mention, host?: Mention): FoodItem {
-  const amount = inferAmount(mention, host);
+function buildItem(mention: Mention, dish?: Mention): FoodItem {
+  const amount = inferAmount(mention, dish);
   const measuredAmount = measureAmount(mention.food, amount);
   const alternatives = mention.alternatives.slice(0, MAX_ALTERNATIVE_COUNT).map((food) => {
-    const alternativeAmount = inferAmount({ ...mention, food }, host);
+    const alternativeAmount = inferAmount({ ...mention, food }, dish);
     return buildFoodCandidate(food, measureAmount(food, alternativeAmount));
   });
   return { ...buildFoodCandidate(mention.food, measuredAmount), alternatives };
@@ -48,12 +48,12 @@ function isPouredIntoCup({ food }: Mention, previous?: Mention): boolean {
 }
 
 export function buildFoodItems(mentions: Mention[]): FoodItem[] {
-  let host: Mention | undefined;
+  let dish: Mention | undefined;
   return mentions.map((mention, index) => {
     const previous = mentions[index - 1];
-    // The host stays for a list of toppings: "porridge with milk, banana and honey".
-    if (mention.connector === 'with' || isPouredIntoCup(mention, previous)) host = previous;
-    else if (!TOPPING_CATEGORIES.has(mention.food.category)) host = undefined;
-    return buildItem(mention, host);
+    // The dish stays for a list of toppings: "porridge with milk, banana and honey".
+    if (mention.connector === 'with' || isPouredIntoCup(mention, previous)) dish = previous;
+    else if (!TOPPING_CATEGORIES.has(mention.food.category)) dish = undefined;
+    return buildItem(mention, dish);
   });
 }

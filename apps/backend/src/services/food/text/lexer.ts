@@ -19,6 +19,10 @@ export function listWords(lexemes: Lexeme[]): string[] {
   return lexemes.flatMap(({ tokens }) => tokens.map(({ word }) => word));
 }
 
+export function getOffset(lexemes: Lexeme[]): number {
+  return lexemes[0]?.tokens[0]?.start ?? 0;
+}
+
 export function isFoodLexeme(lexeme: Lexeme): lexeme is FoodLexeme {
   return lexeme.kind === 'food';
 }

@@ -9,6 +9,8 @@ export interface Mention {
   connector: Connector;
   food: Food;
   words: string[];
+  /** The index of the food's first character in the typed text. */
+  offset: number;
   alternatives: Food[];
   amount: Amount;
   isPlural: boolean;
@@ -34,6 +36,12 @@ const LIST_FORMAT = new Intl.ListFormat('en-GB');
 
 export function hasAmount({ amount }: Mention): boolean {
   return amount.quantity !== undefined || amount.unit !== undefined;
+}
+
+/** Returns the categories or foods that `dish` mainly consists of, if words.txt names any. */
+export function listBaseTerms({ words }: Mention, { vocabulary }: Lexicon): string[] {
+  const { baseTermsByNoun } = vocabulary;
+  return baseTermsByNoun.get(words.join(' ')) ?? baseTermsByNoun.get(words.at(-1) ?? '') ?? [];
 }
 
 function listModifierCategories({ food, words }: Mention, lexicon: Lexicon): string[] {

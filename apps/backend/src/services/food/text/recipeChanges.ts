@@ -1,11 +1,21 @@
-import { getMainName, getSpokenName, replaceIngredients, type Food } from '../food.js';
-import { findPortion } from '../portions.js';
+import {
+  getMainName,
+  getSpokenName,
+  isSameKind,
+  replaceIngredients,
+  sumIngredientGrams,
+  type Food,
+} from '../food.js';
+import { findPortion, measureAmount } from '../portions.js';
+import { ABBREVIATED_UNITS } from '../units.js';
 import { buildModifiedName, hasAmount, type Mention } from './mention.js';
 import { splitIntoWords } from './tokeniser.js';
 
 const PROTEIN_CATEGORIES = new Set(['meat', 'fish', 'pulses']);
+/** More than this is no part of one portion. */
+const MAX_INGREDIENT_GRAMS = 1000;
 
-function isProtein(food: Food): boolean {
+export function isProtein(food: Food): boolean {
   return PROTEIN_CATEGORIES.has(food.category);
 }
 
@@ -21,7 +31,7 @@ export function replaceProtein(dish: Mention): Mention {
   return { ...dish, food: replaceIngredients(dish.food, buildModifiedName(dish), ingredients) };
 }
 
-function isMilk(food: Food): boolean {
+export function isMilk(food: Food): boolean {
   return food.category === 'dairy' && splitIntoWords(food.name).includes('milk');
 }
 
@@ -41,14 +51,37 @@ function replaceMilk(dish: Mention, milk?: Food): Mention | undefined {
   };
 }
 
-/** In "latte with soya milk" and "soya milk latte", the milk replaces the recipe's own. */
-export function applyMilkChoices(mentions: Mention[]): Mention[] {
+/** Returns one portion of `dish` with the typed measure of an ingredient, if its recipe has that. */
+function replaceMeasure(dish: Mention, { food, amount }: Mention): Mention | undefined {
+  const { ingredients, name, portions } = dish.food;
+  const replaced = ingredients.find(
+    (other) => isSameKind(other.food, food) || (isMilk(other.food) && isMilk(food)),
+  );
+  const isOnePortion = (dish.amount.quantity ?? 1) === 1 && !dish.amount.size;
+  const { grams, label } = measureAmount(food, amount);
+  const isMeasured =
+    ABBREVIATED_UNITS.has(amount.unit ?? '') && grams > 0 && grams <= MAX_INGREDIENT_GRAMS;
+  if (!replaced || !isOnePortion || !isMeasured) return undefined;
+  const portionCount = sumIngredientGrams(ingredients) / portions[0].grams;
+  const newIngredients = ingredients.map((ingredient) =>
+    ingredient === replaced ? { food, grams: grams * portionCount } : ingredient,
+  );
+  const newName = `${name} with ${label} ${getSpokenName(food.name)}`;
+  return { ...dish, food: replaceIngredients(dish.food, newName, newIngredients) };
+}
+
+/** "Latte with soya milk", "soya milk latte" and "porridge with 300 ml milk" change the recipe. */
+export function applyIngredientChoices(mentions: Mention[]): Mention[] {
   const dishes: Mention[] = [];
   for (const mention of mentions) {
-    const host = dishes.at(-1);
-    const isChoice = host && mention.connector === 'with' && !hasAmount(mention);
-    const changedHost = isChoice && replaceMilk(host, mention.food);
-    if (changedHost) dishes[dishes.length - 1] = changedHost;
+    const previousDish = dishes.at(-1);
+    const changedDish =
+      previousDish &&
+      mention.connector === 'with' &&
+      (hasAmount(mention)
+        ? replaceMeasure(previousDish, mention)
+        : replaceMilk(previousDish, mention.food));
+    if (changedDish) dishes[dishes.length - 1] = changedDish;
     else dishes.push(replaceMilk(mention, mention.modifiers.find(isMilk)) ?? mention);
   }
   return dishes;

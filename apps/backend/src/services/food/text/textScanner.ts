@@ -6,7 +6,8 @@ import { splitIntoClauses } from './clauses.js';
 import { loadDictionary } from './dictionary.js';
 import { composeDishes } from './dishComposer.js';
 import { buildFoodItems } from './foodItems.js';
-import { classifyTokens, type Lexeme } from './lexer.js';
+import { applyIngredientLists } from './ingredientLists.js';
+import { classifyTokens, getOffset, type Lexeme } from './lexer.js';
 import { SpellingCorrector } from './spellingCorrector.js';
 import { singulariseWord, splitIntoWords, tokenise } from './tokeniser.js';
 import { UsdaSearch } from './usdaSearch.js';
@@ -40,7 +41,7 @@ function buildSpellingCorrector(sources: ResolverSources): SpellingCorrector {
 }
 
 function getTypedText(typedText: string, lexemes: Lexeme[]): string {
-  return typedText.slice(lexemes[0]?.tokens[0]?.start, lexemes.at(-1)?.tokens.at(-1)?.end);
+  return typedText.slice(getOffset(lexemes), lexemes.at(-1)?.tokens.at(-1)?.end);
 }
 
 /** Returns the function that turns a typed meal into items. */
@@ -60,7 +61,8 @@ export async function loadTextScanner(
     const tokens = tokenise(typedText).map((token) => spellingCorrector.correctToken(token));
     const clauses = splitIntoClauses(classifyTokens(tokens, sources));
     const resolvedClauses = clauses.map((clause) => resolveClause(clause, sources));
-    const mentions = resolvedClauses.flatMap((clause) => clause.mentions);
+    const typedMentions = resolvedClauses.flatMap((clause) => clause.mentions);
+    const mentions = applyIngredientLists(typedText, typedMentions, sources);
     return {
       items: buildFoodItems(composeDishes(mentions, sources)),
       unrecognised: resolvedClauses
