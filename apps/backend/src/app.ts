@@ -1,4 +1,3 @@
-import compression from 'compression';
 import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { Dependencies } from './dependencies.js';
@@ -24,7 +23,6 @@ export function buildExpressApp(dependencies: Dependencies): Express {
   app.use(helmet());
   app.use(disableCaching);
   app.use(limitInMemoryByIp(config.rateLimits.requestsByIp));
-  app.use(compression());
   app.use(express.json({ limit: MAX_JSON_BODY_BYTES }));
   app.use(buildRouters(dependencies));
   app.use(rejectUnknownRoute);

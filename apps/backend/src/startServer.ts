@@ -1,10 +1,9 @@
 import { once } from 'node:events';
-import type { Server } from 'node:http';
+import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Express } from 'express';
 import type { Dependencies } from './dependencies.js';
 import { StartupError } from './errors/startupError.js';
-import { buildHttpServer } from './httpServer.js';
 import { deleteExpiredRows } from './services/cleanup.service.js';
 
 const CLEANUP_INTERVAL_MS = 10 * 60 * 1000;
@@ -35,7 +34,7 @@ export async function startServer(
   dependencies: Dependencies,
   { host, port }: { host: string; port: number },
 ): Promise<RunningServer> {
-  const httpServer = buildHttpServer(app, { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS });
+  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
   try {
     await once(httpServer.listen(port, host), 'listening');
   } catch (error) {

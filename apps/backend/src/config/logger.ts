@@ -1,10 +1,14 @@
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { destination, pino, type DestinationStream, type Logger } from 'pino';
+import { LoggableError } from '../errors/loggableError.js';
+
+const LOG_BUFFER_BYTES = 4096;
+const LOG_FLUSH_INTERVAL_MS = 500;
 
 /**
- * Keeps an error's type, code and stack frames. Messages and other properties are dropped, because
- * database and SMTP errors quote parameters and addresses.
+ * Keeps an error's type, code and stack frames. Other properties are dropped, and so is the message
+ * of any but a `LoggableError`, because database and SMTP errors quote parameters and addresses.
  */
-export function serializeError(error: unknown): object {
+function serialiseError(error: unknown): object {
   if (!(error instanceof Error)) {
     return { type: typeof error };
   }
@@ -12,12 +16,22 @@ export function serializeError(error: unknown): object {
   return {
     type: error.constructor.name,
     code: 'code' in error ? error.code : undefined,
+    message: error instanceof LoggableError ? error.message : undefined,
     frames: stackWithoutMessage.match(/(?<=^ {4}at ).+/gm),
-    cause: error.cause === undefined ? undefined : serializeError(error.cause),
+    cause: error.cause === undefined ? undefined : serialiseError(error.cause),
   };
 }
 
+/** Writes many lines in one system call. pino also flushes the buffer when the process exits. */
+function buildBufferedOutput(): DestinationStream {
+  return destination({
+    sync: false,
+    minLength: LOG_BUFFER_BYTES,
+    periodicFlush: LOG_FLUSH_INTERVAL_MS,
+  });
+}
+
 /** Returns a JSON logger. Log an error under the key `error`, so that it is sanitised. */
-export function buildLogger(level: string, destination?: DestinationStream): Logger {
-  return pino({ level, errorKey: 'error', serializers: { error: serializeError } }, destination);
+export function buildLogger(level: string, output = buildBufferedOutput()): Logger {
+  return pino({ level, errorKey: 'error', serializers: { error: serialiseError } }, output);
 }

@@ -26,9 +26,7 @@ export function isDeletedUserError(error: unknown): boolean {
   return (
     error instanceof Error &&
     'constraint' in error &&
-    String(error.constraint).endsWith('_user_id_fkey') &&
-    'detail' in error &&
-    String(error.detail).includes('"users"')
+    String(error.constraint).endsWith('_user_id_fkey')
   );
 }
 

@@ -38,3 +38,7 @@ export class HttpError extends Error {
     this.retryAfterSeconds = options.retryAfterSeconds;
   }
 }
+
+export function buildDeletedAccountError(): HttpError {
+  return new HttpError('unauthorized', 'The account no longer exists.');
+}

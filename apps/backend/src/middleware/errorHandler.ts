@@ -1,7 +1,7 @@
 import type { ErrorRequestHandler, RequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { isTransientDatabaseError, isDeletedUserError } from '../errors/databaseErrors.js';
-import { HttpError } from '../errors/httpError.js';
+import { buildDeletedAccountError, HttpError } from '../errors/httpError.js';
 
 const DATABASE_RETRY_AFTER_SECONDS = 2;
 
@@ -23,7 +23,7 @@ function convertToHttpError(error: unknown): HttpError {
     return new HttpError('invalid_request', 'The URL is malformed or the body is not UTF-8 JSON.');
   }
   if (isDeletedUserError(error)) {
-    return new HttpError('unauthorized', 'The account no longer exists.');
+    return buildDeletedAccountError();
   }
   if (isTransientDatabaseError(error)) {
     return new HttpError('service_unavailable', 'The database is temporarily unavailable.', {
@@ -38,10 +38,10 @@ export const rejectUnknownRoute: RequestHandler = () => {
 };
 
 export function buildErrorHandler(logger: Logger): ErrorRequestHandler {
-  return (error: unknown, request, response, _next) => {
+  return (error: unknown, _request, response, _next) => {
     const { status, code, message, retryAfterSeconds } = convertToHttpError(error);
     if (status >= 500) {
-      logger.error({ error, requestId: request.id }, 'Request failed');
+      logger.error({ error, requestId: response.locals.requestId }, 'Request failed');
     }
     if (response.headersSent) {
       response.destroy();

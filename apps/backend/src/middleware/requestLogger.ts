@@ -1,31 +1,23 @@
 import { randomUUID } from 'node:crypto';
-import type { Request, RequestHandler, Response } from 'express';
+import type { RequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { pinoHttp } from 'pino-http';
 
 /** Logs the route's pattern and never the URL or headers, which can hold user text or a token. */
-function describeRequest(
-  request: Request,
-  response: Response,
-  { responseTime }: { responseTime: number },
-): object {
-  return {
-    method: request.method,
-    route: request.route?.path,
-    status: response.statusCode,
-    durationMs: responseTime,
-  };
-}
-
 export function buildRequestLogger(logger: Logger): RequestHandler {
-  return pinoHttp<Request, Response>({
-    logger,
-    genReqId: () => randomUUID(),
-    quietReqLogger: true,
-    quietResLogger: true,
-    customAttributeKeys: { reqId: 'requestId' },
-    customSuccessObject: describeRequest,
-    customErrorObject: (request, response, _error, values) =>
-      describeRequest(request, response, values),
-  });
+  return (request, response, next) => {
+    const startMs = performance.now();
+    const requestId = randomUUID();
+    response.locals.requestId = requestId;
+    response.on('close', () => {
+      const fields = {
+        requestId,
+        method: request.method,
+        route: request.route?.path,
+        status: response.statusCode,
+        durationMs: Math.round(performance.now() - startMs),
+      };
+      logger.info(fields, response.writableEnded ? 'Request completed' : 'Request aborted');
+    });
+    next();
+  };
 }

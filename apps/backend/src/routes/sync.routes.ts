@@ -1,3 +1,4 @@
+import compression from 'compression';
 import { Router } from 'express';
 import { getChanges, putChanges } from '../controllers/sync.controller.js';
 import type { Dependencies } from '../dependencies.js';
@@ -8,6 +9,6 @@ import { pushEnvelopeSchema } from '../validators/sync.validator.js';
 export function buildSyncRouter(dependencies: Dependencies): Router {
   const authenticate = buildAuthenticate(dependencies);
   return Router()
-    .get('/sync', authenticate, getChanges(dependencies))
+    .get('/sync', authenticate, compression(), getChanges(dependencies))
     .put('/sync', authenticate, validateBody(pushEnvelopeSchema), putChanges(dependencies));
 }

@@ -11,12 +11,12 @@ import { catalogue } from './catalogueFixture.js';
 
 const photoLabels = await loadPhotoLabels(catalogue);
 
-function toPredictions(probabilities) {
+function buildPredictions(probabilities) {
   return Object.entries(probabilities).map(([label, probability]) => ({ label, probability }));
 }
 
 function listCandidateNames({ dishes, objects = { plate: 0.9 } }) {
-  const predictions = { dishes: toPredictions(dishes), objects: toPredictions(objects) };
+  const predictions = { dishes: buildPredictions(dishes), objects: buildPredictions(objects) };
   const { items } = buildPhotoScan(predictions, photoLabels);
   return items.flatMap((item) => [item, ...item.alternatives]).map(({ name }) => name);
 }

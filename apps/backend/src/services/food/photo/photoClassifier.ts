@@ -9,7 +9,7 @@ export interface Prediction {
 }
 
 /** A label may occur twice. Both lists are empty for an image that cannot be decoded. */
-export interface PhotoPredictions {
+export interface PhobuildPredictions {
   dishes: Prediction[];
   objects: Prediction[];
 }
@@ -34,7 +34,7 @@ function applyObjectSoftmax(outputs: number[]): number[] {
 async function compileClassifier(
   { bytes, labels }: ModelFile,
   sideLength: number,
-  toProbabilities: (outputs: number[]) => number[],
+  convertToProbabilities: (outputs: number[]) => number[],
 ): Promise<(photo: Buffer, zoom?: number) => Promise<Prediction[]>> {
   const model = await loadAndCompile(bytes, { accelerator: 'wasm' });
   return async (photo, zoom) => {
@@ -44,14 +44,16 @@ async function compileClassifier(
     const outputTensors = await model.run(input);
     const outputs = outputTensors.flatMap((tensor) => [...tensor.toTypedArray()]);
     for (const tensor of [input, ...outputTensors]) tensor.delete();
-    return toProbabilities(outputs)
+    return convertToProbabilities(outputs)
       .map((probability, index) => ({ label: labels[index] ?? '', probability }))
       .filter(({ probability }) => probability >= MIN_REPORTED_PROBABILITY);
   };
 }
 
 /** Loads both models, once in a process. Inference blocks its thread, so only the worker calls this. */
-export async function loadPhotoClassifier(): Promise<(photo: Buffer) => Promise<PhotoPredictions>> {
+export async function loadPhotoClassifier(): Promise<
+  (photo: Buffer) => Promise<PhobuildPredictions>
+> {
   await initialiseLiteRt();
   const classifyDish = await compileClassifier(
     await readDishModelFile(),

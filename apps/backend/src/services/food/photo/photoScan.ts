@@ -2,7 +2,7 @@ import type { FoodScan } from '../../../validators/food.validator.js';
 import type { Food } from '../food.js';
 import { buildFoodCandidate, MAX_ALTERNATIVE_COUNT } from '../foodCandidate.js';
 import { measureAmount } from '../portions.js';
-import type { PhotoPredictions, Prediction } from './photoClassifier.js';
+import type { PhobuildPredictions, Prediction } from './photoClassifier.js';
 import type { PhotoLabels } from './photoLabels.js';
 
 const MIN_FOOD_PROBABILITY = 0.1;
@@ -19,7 +19,7 @@ function isProduce(food?: Food | null): boolean {
 }
 
 /** Labels of one family add up. The dish model knows no produce, so it yields to the other there. */
-function rankFoods({ dishes, objects }: PhotoPredictions, labels: PhotoLabels): Food[] {
+function rankFoods({ dishes, objects }: PhobuildPredictions, labels: PhotoLabels): Food[] {
   const scores = new Map<Food, number>();
   const addScore = (food: Food | null | undefined, score: number): void => {
     if (food) scores.set(food, (scores.get(food) ?? 0) + score);
@@ -38,7 +38,7 @@ function rankFoods({ dishes, objects }: PhotoPredictions, labels: PhotoLabels): 
 }
 
 /** Returns one item with its alternatives at their usual portions, or none for a non-food photo. */
-export function buildPhotoScan(predictions: PhotoPredictions, labels: PhotoLabels): FoodScan {
+export function buildPhotoScan(predictions: PhobuildPredictions, labels: PhotoLabels): FoodScan {
   const foodProbability = sumProbabilities(
     predictions.objects.filter(({ label }) => labels.foodsByObjectLabel.has(label)),
   );

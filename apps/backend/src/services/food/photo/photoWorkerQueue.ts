@@ -2,7 +2,8 @@ import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { constants, setPriority } from 'node:os';
 import { extname } from 'node:path';
-import type { PhotoPredictions } from './photoClassifier.js';
+import { LoggableError } from '../../../errors/loggableError.js';
+import type { PhobuildPredictions } from './photoClassifier.js';
 import { ScannerBusyError } from './photoErrors.js';
 
 export interface PhotoWorkerOptions {
@@ -17,7 +18,7 @@ export interface PhotoWorkerOptions {
 
 interface Job {
   photo: Buffer;
-  resolve: (predictions: PhotoPredictions) => void;
+  resolve: (predictions: PhobuildPredictions) => void;
   reject: (reason: unknown) => void;
 }
 
@@ -46,7 +47,7 @@ export class PhotoWorkerQueue {
   }
 
   /** Aborting `signal` rejects at once, and frees the photo's slot if it is still waiting. */
-  async classifyPhoto(photo: Buffer, signal?: AbortSignal): Promise<PhotoPredictions> {
+  async classifyPhoto(photo: Buffer, signal?: AbortSignal): Promise<PhobuildPredictions> {
     signal?.throwIfAborted();
     if (this.isClosed) throw new ScannerBusyError('The photo queue is closed');
     if (this.activeJob && this.waitingJobs.length >= this.options.maxWaitingCount) {
@@ -78,7 +79,7 @@ export class PhotoWorkerQueue {
     const worker = (this.worker ??= this.startWorker());
     const { timeoutMs } = this.options;
     this.timeout = setTimeout(() => {
-      this.discardWorker(worker, new Error(`The photo worker exceeded ${timeoutMs} ms`));
+      this.discardWorker(worker, new LoggableError(`The photo worker exceeded ${timeoutMs} ms`));
     }, timeoutMs);
     worker.send(this.activeJob.photo);
   }
@@ -101,7 +102,7 @@ export class PhotoWorkerQueue {
     worker.stderr?.setEncoding('utf8').on('data', (text: string) => {
       errorOutput = (errorOutput + text).slice(-MAX_ERROR_OUTPUT_LENGTH);
     });
-    worker.on('message', (predictions: PhotoPredictions) => {
+    worker.on('message', (predictions: PhobuildPredictions) => {
       if (worker !== this.worker) return;
       this.activeJob?.resolve(predictions);
       this.finishActiveJob();
@@ -109,7 +110,7 @@ export class PhotoWorkerQueue {
     worker.on('error', (error) => this.discardWorker(worker, error));
     worker.on('close', (code, signal) => {
       const message = `The photo worker exited with ${signal ?? code}: ${errorOutput}`;
-      this.discardWorker(worker, new Error(message));
+      this.discardWorker(worker, new LoggableError(message));
     });
     if (worker.pid) setPriority(worker.pid, constants.priority.PRIORITY_BELOW_NORMAL);
     return worker;
