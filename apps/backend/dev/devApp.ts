@@ -6,7 +6,7 @@ import type { Dependencies } from '../src/dependencies.js';
 import { HttpError } from '../src/errors/httpError.js';
 import { buildErrorHandler } from '../src/middleware/errorHandler.js';
 import { parseInput } from '../src/middleware/validate.js';
-import { serializeUser } from '../src/services/account.service.js';
+import { serialiseUser } from '../src/services/account.service.js';
 import { setSubscription } from '../src/services/premium.service.js';
 import { findOrCreateUser } from '../src/services/user.service.js';
 import { emailSchema } from '../src/validators/auth.validator.js';
@@ -49,7 +49,7 @@ function buildDevRouter({ clock, dataSource, newestMailByAddress }: DevDependenc
     const now = clock.getNow();
     const { id } = await findOrCreateUser(dataSource.manager, email, now);
     const user = await setSubscription(dataSource, id, { premiumUntil, planId: null }, now);
-    response.json(serializeUser(user, now));
+    response.json(serialiseUser(user, now));
   });
 
   return router;

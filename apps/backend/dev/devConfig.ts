@@ -6,7 +6,7 @@ import {
 } from '../src/config/appConfig.js';
 
 /** Test suites and benchmarks send every request from one IP address. */
-const GENEROUS_RATE_LIMITS = Object.fromEntries(
+const RAISED_RATE_LIMITS = Object.fromEntries(
   Object.keys(DEFAULT_RATE_LIMITS).map((name) => [name, { maxCount: 1e7, windowSeconds: 60 }]),
 ) as RateLimits;
 
@@ -22,5 +22,5 @@ export const devConfig: AppConfig = {
     iosAppIds: [],
     androidApp: null,
   },
-  rateLimits: GENEROUS_RATE_LIMITS,
+  rateLimits: RAISED_RATE_LIMITS,
 };

@@ -53,7 +53,7 @@ function waitForParentExit(): Promise<void> {
   return new Promise((resolve) => process.channel && process.once('disconnect', resolve));
 }
 
-async function serve(
+async function runDevServer(
   environment: DevEnvironment,
   databaseUrl: string,
   shutdownRequest: Promise<void>,
@@ -103,7 +103,7 @@ async function main(): Promise<void> {
   const shutdownRequest = Promise.race([waitForShutdownSignal(), waitForParentExit()]);
   const databaseUrl = await createDatabase(environment.DATABASE_URL);
   try {
-    await serve(environment, databaseUrl, shutdownRequest);
+    await runDevServer(environment, databaseUrl, shutdownRequest);
   } finally {
     if (isTemporary) {
       await dropDatabase(databaseUrl);

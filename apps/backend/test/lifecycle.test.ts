@@ -5,6 +5,8 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { buildExpressApp } from '../src/app.js';
 import { deleteExpiredRows } from '../src/services/cleanup.service.js';
 import { startServer } from '../src/startServer.js';
+import { createChallenge, joinChallenge } from './support/challengeClient.js';
+import { buildOneOfEach, TODAY } from './support/recordBuilders.js';
 import { generateEmail, requestCode, verifyCode } from './support/signIn.js';
 import { setUpTestServer } from './support/testServer.js';
 
@@ -61,12 +63,12 @@ describe('a request that waits for a database lock', () => {
 
   it('gets 503 with Retry-After if its connection is terminated, and a retry succeeds', async () => {
     const user = await server.createUser();
-    const purchase = () =>
+    const sendPurchase = () =>
       user.api.post('/account/purchases').send({ receipt: 'fake:yearly:2028-01-01' });
     const { transaction, responsePromise, blockedPid } = await startBlockedRequest(
       'SELECT FROM users WHERE id = $1 FOR UPDATE',
       [user.id],
-      purchase(),
+      sendPurchase(),
     );
 
     await transaction.query('SELECT pg_terminate_backend($1)', [blockedPid]);
@@ -74,20 +76,36 @@ describe('a request that waits for a database lock', () => {
     await transaction.commitTransaction();
 
     expect([response.status, response.headers['retry-after']]).toEqual([503, '2']);
-    expect((await purchase()).body.isPremium).toBe(true);
+    expect((await sendPurchase()).body.isPremium).toBe(true);
   });
 
-  it('gets 401 if the account is deleted meanwhile', async () => {
+  it.each([
+    ['post', '/feedback', { id: randomUUID(), message: 'One last thought' }],
+    ['put', '/sync', { today: TODAY, changes: buildOneOfEach() }],
+  ])('gets 401 from %s %s if the account is deleted meanwhile', async (method, path, body) => {
     const user = await server.createUser();
     const { transaction, responsePromise } = await startBlockedRequest(
       'DELETE FROM users WHERE id = $1',
       [user.id],
-      user.api.post('/feedback').send({ id: randomUUID(), message: 'One last thought' }),
+      user.api[method](path).send(body),
     );
 
     await transaction.commitTransaction();
 
     expect((await responsePromise).status).toBe(401);
+  });
+
+  it('gets 404 from a join if the challenge is withdrawn meanwhile', async () => {
+    const challenge = await createChallenge(await server.createUser());
+    const { transaction, responsePromise } = await startBlockedRequest(
+      'DELETE FROM challenges WHERE id = $1',
+      [challenge.id],
+      joinChallenge(await server.createUser(), challenge),
+    );
+
+    await transaction.commitTransaction();
+
+    expect((await responsePromise).status).toBe(404);
   });
 });
 

@@ -8,7 +8,7 @@ import {
   signInWithPasskey,
   SoftwareAuthenticator,
 } from './support/softwareAuthenticator.js';
-import { TEST_NOW } from './support/testClock.js';
+import { NOW } from './support/recordBuilders.js';
 import { setUpTestServer } from './support/testServer.js';
 
 const server = setUpTestServer();
@@ -29,7 +29,7 @@ describe('registration', () => {
     const { user, passkey } = await createUserWithPasskey();
 
     expect((await user.api.get('/passkeys')).body.passkeys).toEqual([
-      { id: passkey.id, name: 'iPhone', createdAt: TEST_NOW, lastUsedAt: null },
+      { id: passkey.id, name: 'iPhone', createdAt: NOW, lastUsedAt: null },
     ]);
   });
 
@@ -92,7 +92,7 @@ describe('sign-in', () => {
 
     await signInWithPasskey(server, authenticator);
 
-    expect((await user.api.get('/passkeys')).body.passkeys[0].lastUsedAt).toBe(TEST_NOW);
+    expect((await user.api.get('/passkeys')).body.passkeys[0].lastUsedAt).toBe(NOW);
   });
 
   it('accepts one of five concurrent answers to a challenge', async () => {

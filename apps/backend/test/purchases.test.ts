@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { PremiumPeriodEntity } from '../src/entities/premiumPeriod.entity.js';
-import { TEST_NOW } from './support/testClock.js';
+import { NOW } from './support/recordBuilders.js';
 import { setUpTestServer } from './support/testServer.js';
 
 const server = setUpTestServer();
@@ -53,6 +53,34 @@ it('rejects a receipt that the verifier does not confirm', async () => {
   expect((await user.api.get('/account')).body.isPremium).toBe(false);
 });
 
+it('verifies a receipt for the caller, so that another account cannot use it', async () => {
+  const [buyer, otherUser] = [await server.createUser(), await server.createUser()];
+  const verifyReceipt = async (_receipt, userId) =>
+    userId === buyer.id ? { planId: 'monthly', expiresAt: new Date(FEBRUARY_10) } : null;
+  await server.restartApp({ purchaseVerifier: { verifyReceipt } });
+  await purchaseUntil(buyer, FEBRUARY_10).expect(200);
+
+  const response = await purchaseUntil(otherUser, FEBRUARY_10);
+
+  expect(response.body.error.code).toBe('invalid_purchase');
+});
+
+it.each([
+  { receiptExpiry: '2027-01-01T00:00:00.000Z', premiumUntil: MARCH_10 },
+  { receiptExpiry: FEBRUARY_10, premiumUntil: MARCH_10 },
+  { receiptExpiry: APRIL_10, premiumUntil: APRIL_10 },
+])(
+  "does not shorten an operator's grant for a receipt that expires at $receiptExpiry",
+  async ({ receiptExpiry, premiumUntil }) => {
+    const user = await server.createUser();
+    await server.setPremiumUntil(user, MARCH_10);
+
+    await purchaseUntil(user, receiptExpiry).expect(200);
+
+    expect((await user.api.get('/account')).body.premiumUntil).toBe(premiumUntil);
+  },
+);
+
 it('answers store_not_connected without a verifier', async () => {
   await server.restartApp({ purchaseVerifier: null });
 
@@ -68,7 +96,7 @@ it('extends the running period on a renewal', async () => {
 
   await purchaseUntil(user, MARCH_10);
 
-  expect(await findPremiumPeriods(user)).toEqual([[TEST_NOW, MARCH_10]]);
+  expect(await findPremiumPeriods(user)).toEqual([[NOW, MARCH_10]]);
 });
 
 it('starts a second period after a gap', async () => {
@@ -79,7 +107,7 @@ it('starts a second period after a gap', async () => {
   await purchaseUntil(user, APRIL_10);
 
   expect(await findPremiumPeriods(user)).toEqual([
-    [TEST_NOW, FEBRUARY_10],
+    [NOW, FEBRUARY_10],
     [MARCH_10, APRIL_10],
   ]);
 });
@@ -92,7 +120,7 @@ it('ends the running period when it learns of a lapse, and keeps the time before
   const response = await purchaseUntil(user, '2027-01-01T00:00:00.000Z');
 
   expect(response.body.isPremium).toBe(false);
-  expect(await findPremiumPeriods(user)).toEqual([[TEST_NOW, JANUARY_20]]);
+  expect(await findPremiumPeriods(user)).toEqual([[NOW, JANUARY_20]]);
 });
 
 it('records one period for concurrent copies of a purchase', async () => {
@@ -100,5 +128,5 @@ it('records one period for concurrent copies of a purchase', async () => {
 
   await Promise.all(Array.from({ length: 5 }, () => purchaseUntil(user, FEBRUARY_10).expect(200)));
 
-  expect(await findPremiumPeriods(user)).toEqual([[TEST_NOW, FEBRUARY_10]]);
+  expect(await findPremiumPeriods(user)).toEqual([[NOW, FEBRUARY_10]]);
 });

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { DEFAULT_RATE_LIMITS } from '../src/config/appConfig.js';
 import { generateEmail, requestCode, signInWithCode, verifyCode } from './support/signIn.js';
-import { TEST_NOW } from './support/testClock.js';
+import { NOW } from './support/recordBuilders.js';
 import { setUpTestServer } from './support/testServer.js';
 
 const server = setUpTestServer({ config: { rateLimits: DEFAULT_RATE_LIMITS } });
@@ -126,7 +126,7 @@ describe('verifying a code', () => {
       isPremium: false,
       premiumUntil: null,
       planId: null,
-      createdAt: TEST_NOW,
+      createdAt: NOW,
     });
   });
 

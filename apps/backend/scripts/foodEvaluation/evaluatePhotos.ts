@@ -12,14 +12,14 @@ interface PhotoResult {
   label: string;
   isRejected: boolean;
   /** The index of the first right candidate, or -1. */
-  rightIndex: number;
+  correctIndex: number;
   durationMs: number;
 }
 
 const NON_FOOD_LABEL = 'non_food';
 
 /** A food is right if a term of it ends with the label: "pepperoni pizza" is pizza, "apple pie" is no apple. */
-function listRightNames(label: string, entries: CatalogueEntry[]): string[] {
+function listCorrectNames(label: string, entries: CatalogueEntry[]): string[] {
   const labelEnding = ` ${splitIntoWords(label).join(' ')}`;
   return entries
     .filter(({ name, aliases, secondaryAliases }) =>
@@ -35,16 +35,16 @@ async function scanDirectory(scanner: FoodScanner, directory: string): Promise<P
   const children = await readdir(directory, { withFileTypes: true });
   const results: PhotoResult[] = [];
   for (const { name: label } of children.filter((child) => child.isDirectory())) {
-    const rightNames = listRightNames(label, entries);
+    const correctNames = listCorrectNames(label, entries);
     for (const fileName of await readdir(join(directory, label))) {
       const photo = await readFile(join(directory, label, fileName));
       const startMs = performance.now();
       const { items } = await scanner.scanPhoto(photo);
       const durationMs = performance.now() - startMs;
-      const rightIndex = items
+      const correctIndex = items
         .flatMap((item) => [item, ...item.alternatives])
-        .findIndex(({ name }) => rightNames.includes(name));
-      results.push({ label, isRejected: items.length === 0, rightIndex, durationMs });
+        .findIndex(({ name }) => correctNames.includes(name));
+      results.push({ label, isRejected: items.length === 0, correctIndex, durationMs });
     }
   }
   return results;
@@ -54,8 +54,8 @@ function formatFoodResults(results: PhotoResult[]): string {
   const formatMatches = (predicate: (result: PhotoResult) => boolean): string =>
     formatShare(results.filter(predicate).length, results.length);
   return [
-    `right first ${formatMatches(({ rightIndex }) => rightIndex === 0)}`,
-    `among the candidates ${formatMatches(({ rightIndex }) => rightIndex >= 0)}`,
+    `right first ${formatMatches(({ correctIndex }) => correctIndex === 0)}`,
+    `among the candidates ${formatMatches(({ correctIndex }) => correctIndex >= 0)}`,
     `rejected ${formatMatches(({ isRejected }) => isRejected)}`,
   ].join(', ');
 }

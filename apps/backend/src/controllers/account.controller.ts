@@ -1,11 +1,11 @@
 import type { RequestHandler } from 'express';
 import type { Dependencies } from '../dependencies.js';
 import { getAuthenticatedUser } from '../middleware/authenticate.js';
-import { applyPurchase, deleteUser, serializeUser } from '../services/account.service.js';
+import { applyPurchase, deleteUser, serialiseUser } from '../services/account.service.js';
 
 export function getAccount({ clock }: Dependencies): RequestHandler {
   return (_request, response) => {
-    response.json(serializeUser(getAuthenticatedUser(response), clock.getNow()));
+    response.json(serialiseUser(getAuthenticatedUser(response), clock.getNow()));
   };
 }
 
@@ -18,8 +18,8 @@ export function deleteAccount(dependencies: Dependencies): RequestHandler {
 
 export function verifyPurchase(dependencies: Dependencies): RequestHandler {
   return async (request, response) => {
-    const { id } = getAuthenticatedUser(response);
-    const user = await applyPurchase(dependencies, id, request.body.receipt);
-    response.json(serializeUser(user, dependencies.clock.getNow()));
+    const { receipt } = request.body;
+    const user = await applyPurchase(dependencies, getAuthenticatedUser(response), receipt);
+    response.json(serialiseUser(user, dependencies.clock.getNow()));
   };
 }

@@ -2,7 +2,7 @@ import type { RequestHandler } from 'express';
 import type { Dependencies } from '../dependencies.js';
 import type { UserEntity } from '../entities/user.entity.js';
 import { getAuthentication } from '../middleware/authenticate.js';
-import { serializeUser } from '../services/account.service.js';
+import { serialiseUser } from '../services/account.service.js';
 import { authenticateWithPasskey, createSignInCeremony } from '../services/passkey.service.js';
 import { createSession, revokeSession } from '../services/session.service.js';
 import { redeemSignInCode, sendSignInCode } from '../services/signInCode.service.js';
@@ -13,7 +13,7 @@ async function startSession(
   user: UserEntity,
 ): Promise<{ token: string; user: User }> {
   const token = await createSession(dependencies, user.id);
-  return { token, user: serializeUser(user, dependencies.clock.getNow()) };
+  return { token, user: serialiseUser(user, dependencies.clock.getNow()) };
 }
 
 export function requestCode(dependencies: Dependencies): RequestHandler {

@@ -9,14 +9,14 @@ import {
   removePasskey,
 } from '../services/passkey.service.js';
 
-function serializePasskey({ id, name, createdAt, lastUsedAt }: PasskeyEntity): object {
+function serialisePasskey({ id, name, createdAt, lastUsedAt }: PasskeyEntity): object {
   return { id, name, createdAt, lastUsedAt };
 }
 
 export function listPasskeys(dependencies: Dependencies): RequestHandler {
   return async (_request, response) => {
     const passkeys = await findPasskeys(dependencies, getAuthenticatedUser(response).id);
-    response.json({ passkeys: passkeys.map(serializePasskey) });
+    response.json({ passkeys: passkeys.map(serialisePasskey) });
   };
 }
 
@@ -29,7 +29,7 @@ export function startPasskeyRegistration(dependencies: Dependencies): RequestHan
 export function finishPasskeyRegistration(dependencies: Dependencies): RequestHandler {
   return async (request, response) => {
     const user = getAuthenticatedUser(response);
-    response.json(serializePasskey(await registerPasskey(dependencies, user.id, request.body)));
+    response.json(serialisePasskey(await registerPasskey(dependencies, user.id, request.body)));
   };
 }
 

@@ -8,7 +8,7 @@ import type { User } from '../validators/account.validator.js';
 import { isPremium, setSubscription } from './premium.service.js';
 import { listRateLimitRowKeys } from './rateLimit.service.js';
 
-export function serializeUser(user: UserEntity, now: Date): User {
+export function serialiseUser(user: UserEntity, now: Date): User {
   return {
     id: user.id,
     email: user.email,
@@ -19,21 +19,29 @@ export function serializeUser(user: UserEntity, now: Date): User {
   };
 }
 
+/** An operator's grant has no plan. The store does not know of it, so a receipt cannot shorten it. */
+function hasLongerGrant({ planId, premiumUntil }: UserEntity, expiresAt: Date): boolean {
+  return planId === null && premiumUntil !== null && premiumUntil > expiresAt;
+}
+
 /** Replaces the user's subscription with what the store reports for `receipt`. */
 export async function applyPurchase(
   { clock, dataSource, purchaseVerifier }: Dependencies,
-  userId: string,
+  user: UserEntity,
   receipt: string,
 ): Promise<UserEntity> {
   if (!purchaseVerifier) {
     throw new HttpError('store_not_connected', 'The server has no purchase verifier.');
   }
-  const purchase = await purchaseVerifier.verifyReceipt(receipt, userId);
+  const purchase = await purchaseVerifier.verifyReceipt(receipt, user.id);
   if (!purchase) {
     throw new HttpError('invalid_purchase', 'The store did not confirm the receipt.');
   }
+  if (hasLongerGrant(user, purchase.expiresAt)) {
+    return user;
+  }
   const subscription = { premiumUntil: purchase.expiresAt, planId: purchase.planId };
-  return setSubscription(dataSource, userId, subscription, clock.getNow());
+  return setSubscription(dataSource, user.id, subscription, clock.getNow());
 }
 
 /** Rows that reference the user go by cascade. The others are keyed by address or by hash. */

@@ -147,5 +147,9 @@ export async function authenticateWithPasskey(
   const signatureCount = await verifyAssertion(config, credential, challenge, passkey);
   const lastUsedAt = dependencies.clock.getNow();
   await manager.update(PasskeyEntity, { id: passkey.id }, { signatureCount, lastUsedAt });
-  return manager.findOneByOrFail(UserEntity, { id: passkey.userId });
+  const user = await manager.findOneBy(UserEntity, { id: passkey.userId });
+  if (!user) {
+    throw new HttpError('invalid_passkey', "The passkey's account no longer exists.");
+  }
+  return user;
 }

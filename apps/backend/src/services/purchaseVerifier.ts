@@ -1,6 +1,6 @@
 export interface VerifiedPurchase {
   planId: string;
-  /** In the past for a subscription that has lapsed. */
+  /** The subscription's current expiry, also for an old receipt. In the past after a lapse. */
   expiresAt: Date;
 }
 

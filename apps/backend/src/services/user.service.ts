@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { EntityManager } from 'typeorm';
 import { UserEntity } from '../entities/user.entity.js';
-import { HttpError } from '../errors/httpError.js';
+import { buildDeletedAccountError } from '../errors/httpError.js';
 
 export async function findOrCreateUser(
   manager: EntityManager,
@@ -25,7 +25,7 @@ export async function lockUser(manager: EntityManager, userId: string): Promise<
     lock: { mode: 'pessimistic_write' },
   });
   if (!user) {
-    throw new HttpError('unauthorized', 'The account no longer exists.');
+    throw buildDeletedAccountError();
   }
   return user;
 }

@@ -11,14 +11,14 @@ export const foodScanRequestSchema = z
   })
   .meta({ id: 'FoodScanRequest', description: 'Exactly one of photo and text.' });
 
-export const foodCandidateSchema = z
+const foodCandidateSchema = z
   .object({
     ...foodFields,
     portion: z.string().meta({ description: 'The amount in words, such as "2 large".' }),
   })
   .meta({ id: 'FoodCandidate' });
 
-export const foodItemSchema = z
+const foodItemSchema = z
   .object({ ...foodCandidateSchema.shape, alternatives: z.array(foodCandidateSchema) })
   .meta({ id: 'FoodItem' });
 

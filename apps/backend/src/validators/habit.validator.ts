@@ -16,9 +16,9 @@ const scheduleFields = {
   startDate: localDateSchema,
 };
 
-export const scheduleSchema = z.object(scheduleFields).meta({ id: 'Schedule' });
+const scheduleSchema = z.object(scheduleFields).meta({ id: 'Schedule' });
 
-export const pauseDateRangeSchema = z
+const pauseDateRangeSchema = z
   .object({ startDate: localDateSchema, endDate: localDateSchema.nullable() })
   .meta({
     id: 'PauseDateRange',

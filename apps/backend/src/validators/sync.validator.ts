@@ -50,7 +50,7 @@ export const tombstoneSchema = z
   .object({ id: z.string().min(1).max(47), updatedAt: timestampSchema })
   .meta({ id: 'Tombstone' });
 
-export const changeSchema = z
+const changeSchema = z
   .union([
     ...Object.entries(recordSchemas).map(([collection, record]) =>
       z.object({ collection: z.literal(collection), record }),
@@ -69,7 +69,7 @@ export const pushEnvelopeSchema = z.object({
   changes: z.array(z.unknown()).max(MAX_PUSH_CHANGE_COUNT),
 });
 
-export const changeCodeSchema = z
+const changeCodeSchema = z
   .enum([
     'invalid_change',
     'future_date',
@@ -84,7 +84,7 @@ export const changeCodeSchema = z
   ])
   .meta({ id: 'ChangeCode' });
 
-export const changeResultSchema = z
+const changeResultSchema = z
   .object({
     index: z.int().meta({ description: "The change's index in the request." }),
     outcome: z.enum(['stale', 'adjusted', 'rejected']),

@@ -5,7 +5,7 @@ export const seasonalThemeIdSchema = z
   .enum(['winter', 'halloween'])
   .meta({ id: 'SeasonalThemeId' });
 
-export const themeIdSchema = z
+const themeIdSchema = z
   .enum(['system', 'light', 'dark', 'katana', ...seasonalThemeIdSchema.options])
   .meta({ id: 'ThemeId' });
 

@@ -13,12 +13,12 @@ import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
 let creator;
-let other;
+let otherUser;
 
 beforeEach(async () => {
   await server.dataSource.query('DELETE FROM challenges WHERE creator_id IS NOT NULL');
   creator = await server.createUser();
-  other = await server.createUser();
+  otherUser = await server.createUser();
 });
 
 function getTitles(page) {
@@ -27,7 +27,7 @@ function getTitles(page) {
 
 describe('the list', () => {
   it('starts with challenges that nobody has joined', async () => {
-    const { challenges } = await listChallenges(other);
+    const { challenges } = await listChallenges(otherUser);
 
     expect(challenges.map(({ participants, isOwn }) => ({ participants, isOwn }))).toEqual(
       Array(6).fill({ participants: 0, isOwn: false }),
@@ -38,7 +38,7 @@ describe('the list', () => {
     const request = buildChallengeRequest();
     await createChallenge(creator, request);
 
-    const { challenges } = await listChallenges(other);
+    const { challenges } = await listChallenges(otherUser);
 
     expect(challenges[0]).toEqual({ ...request, participants: 0, isOwn: false, createdAt: NOW });
   });
@@ -47,16 +47,16 @@ describe('the list', () => {
     const challenge = await createChallenge(creator, { shared: false });
 
     expect(await findChallenge(creator, challenge)).toEqual(challenge);
-    expect(await findChallenge(other, challenge)).toBeUndefined();
+    expect(await findChallenge(otherUser, challenge)).toBeUndefined();
   });
 
   it('lists each challenge once when another is created between two pages', async () => {
     const created = await Promise.all(Array.from({ length: 25 }, () => createChallenge(creator)));
-    const firstPage = await listChallenges(other, { search: 'shower' });
+    const firstPage = await listChallenges(otherUser, { search: 'shower' });
     server.clock.advanceBy({ minutes: 1 });
     await createChallenge(creator);
 
-    const secondPage = await listChallenges(other, {
+    const secondPage = await listChallenges(otherUser, {
       search: 'shower',
       cursor: firstPage.nextCursor,
     });
@@ -76,20 +76,20 @@ describe('the list', () => {
       await createChallenge(creator, { title });
     }
 
-    expect(getTitles(await listChallenges(other, { search }))).toEqual(titles);
+    expect(getTitles(await listChallenges(otherUser, { search }))).toEqual(titles);
   });
 
   it('returns the joined challenges whatever the search', async () => {
     const challenge = await createChallenge(creator);
-    await joinChallenge(other, challenge);
+    await joinChallenge(otherUser, challenge);
 
-    const { joined } = await listChallenges(other, { search: 'no such title' });
+    const { joined } = await listChallenges(otherUser, { search: 'no such title' });
 
     expect(joined).toMatchObject([{ id: challenge.id, participants: 1 }]);
   });
 
   it('refuses a malformed cursor', async () => {
-    await other.api.get('/challenges').query({ cursor: 'page_2' }).expect(400);
+    await otherUser.api.get('/challenges').query({ cursor: 'page_2' }).expect(400);
   });
 });
 
@@ -112,7 +112,7 @@ describe('creating', () => {
     const challenge = await createChallenge(creator);
 
     const request = buildChallengeRequest({ id: challenge.id, title: 'Mine now' });
-    await other.api.post('/challenges').send(request).expect(400);
+    await otherUser.api.post('/challenges').send(request).expect(400);
 
     expect(await findChallenge(creator, challenge)).toEqual(challenge);
   });
@@ -160,18 +160,18 @@ describe.each([
 
   it('leaves participants their habit', async () => {
     const challenge = await createChallenge(creator);
-    const { body } = await joinChallenge(other, challenge);
+    const { body } = await joinChallenge(otherUser, challenge);
 
     await removeChallenge(challenge).expect(204);
 
-    expect(await pullRecords(other, 'habits')).toEqual([body.habit]);
+    expect(await pullRecords(otherUser, 'habits')).toEqual([body.habit]);
   });
 });
 
 it('lets nobody but the creator withdraw a challenge', async () => {
   const challenge = await createChallenge(creator);
 
-  await other.api.delete(`/challenges/${challenge.id}`).expect(404);
+  await otherUser.api.delete(`/challenges/${challenge.id}`).expect(404);
 
   expect(await findChallenge(creator, challenge)).toEqual(challenge);
 });
@@ -184,17 +184,17 @@ describe('reporting', () => {
   it('hides the challenge from the reporter alone', async () => {
     const challenge = await createChallenge(creator);
 
-    await reportChallenge(other, challenge).expect(204);
+    await reportChallenge(otherUser, challenge).expect(204);
 
-    expect(await findChallenge(other, challenge)).toBeUndefined();
+    expect(await findChallenge(otherUser, challenge)).toBeUndefined();
     expect(await findChallenge(await server.createUser(), challenge)).toBeDefined();
   });
 
   it('mails the operator once, also after a retry', async () => {
     const challenge = await createChallenge(creator);
 
-    await reportChallenge(other, challenge).expect(204);
-    await reportChallenge(other, challenge).expect(204);
+    await reportChallenge(otherUser, challenge).expect(204);
+    await reportChallenge(otherUser, challenge).expect(204);
 
     expect(server.mails).toMatchObject([
       { to: 'operator@moonlap.test', text: expect.stringContaining(challenge.id) },
@@ -205,13 +205,13 @@ describe('reporting', () => {
     const challenge = await createChallenge(creator);
     server.isSmtpRefusing = true;
 
-    await reportChallenge(other, challenge).expect(204);
+    await reportChallenge(otherUser, challenge).expect(204);
 
-    expect(await findChallenge(other, challenge)).toBeUndefined();
+    expect(await findChallenge(otherUser, challenge)).toBeUndefined();
   });
 
   it("refuses another user's unshared challenge", async () => {
-    await reportChallenge(other, await createChallenge(creator, { shared: false })).expect(404);
+    await reportChallenge(otherUser, await createChallenge(creator, { shared: false })).expect(404);
   });
 
   it("refuses the user's own challenge", async () => {

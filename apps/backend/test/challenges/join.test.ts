@@ -9,7 +9,7 @@ import {
   NOW,
   TODAY,
 } from '../support/recordBuilders.js';
-import { getCodes, pullRecords, push, pushRecords } from '../support/syncClient.js';
+import { getCodes, pullRecords, pushBatch, pushRecords } from '../support/syncClient.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -86,7 +86,7 @@ describe('joining again', () => {
     ['archived', (habit) => buildChange('habits', { ...habit, archived: true, updatedAt: LATER })],
   ])('creates a new habit after the first was %s', async (_name, removeHabit) => {
     const first = await joinChallenge(user, challenge);
-    await push(user, [removeHabit(first.body.habit)]);
+    await pushBatch(user, [removeHabit(first.body.habit)]);
 
     const second = await joinChallenge(user, challenge).expect(200);
 

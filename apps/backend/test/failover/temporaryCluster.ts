@@ -41,19 +41,20 @@ export async function startTemporaryCluster() {
       cwd: directory,
     });
   const settings = `-p ${port} -h 127.0.0.1 -k ${directory}`;
-  const start = () => runProgram('pg_ctl', 'start', '--log=server.log', `--options=${settings}`);
+  const startCluster = () =>
+    runProgram('pg_ctl', 'start', '--log=server.log', `--options=${settings}`);
   // An immediate stop writes no checkpoint, so the next start recovers as after a crash.
-  const crash = () => runProgram('pg_ctl', 'stop', '--mode=immediate');
+  const crashCluster = () => runProgram('pg_ctl', 'stop', '--mode=immediate');
 
   await runProgram('initdb', '--username=postgres', '--auth=trust', '--encoding=UTF8', '--no-sync');
-  await start();
+  await startCluster();
 
   return {
     url: `postgresql://postgres@127.0.0.1:${port}/postgres`,
-    start,
-    crash,
-    async remove() {
-      await crash().finally(() => rm(directory, { recursive: true }));
+    startCluster,
+    crashCluster,
+    async removeCluster() {
+      await crashCluster().finally(() => rm(directory, { recursive: true }));
     },
   };
 }

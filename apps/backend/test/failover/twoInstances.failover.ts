@@ -27,7 +27,7 @@ async function createAccounts(databaseUrl) {
 }
 
 /** Devices that write and pull without pause, each request to an instance chosen at random. */
-class Load {
+class LoadGenerator {
   acknowledgedCount = 0;
   /** HTTP statuses and socket error codes. */
   failures = new Set();
@@ -37,9 +37,9 @@ class Load {
   constructor(servers, accounts) {
     this.servers = servers;
     this.#loops = accounts.flatMap((account) => [
-      this.#repeat(() => this.pullPage(account)),
+      this.#repeatUntilStopped(() => this.pullPage(account)),
       ...Array.from({ length: WRITERS_PER_ACCOUNT }, () =>
-        this.#repeat(() => this.#write(account)),
+        this.#repeatUntilStopped(() => this.#writeRecord(account)),
       ),
     ]);
   }
@@ -58,7 +58,7 @@ class Load {
 
   /** Returns whether the account's cursor has caught up. */
   async pullPage(account) {
-    const page = await this.#send({
+    const page = await this.#sendToRandomInstance({
       method: 'GET',
       path: `/sync?cursor=${account.cursor}`,
       token: account.token,
@@ -71,12 +71,12 @@ class Load {
   }
 
   /** Retries one new record, as the app does, until an instance acknowledges it. */
-  async #write({ token, acknowledgedIds }) {
+  async #writeRecord({ token, acknowledgedIds }) {
     const record = { ...buildFoodEntry(), updatedAt: new Date().toISOString() };
     const body = buildPush([buildChange('foodEntries', record)]);
     let response = null;
     while (response === null && this.#isRunning) {
-      response = await this.#send({ method: 'PUT', path: '/sync', token, body });
+      response = await this.#sendToRandomInstance({ method: 'PUT', path: '/sync', token, body });
     }
     if (response) {
       expect(response.results).toEqual([]);
@@ -86,7 +86,7 @@ class Load {
   }
 
   /** Returns the response's body, or null after a failure. */
-  async #send(request) {
+  async #sendToRandomInstance(request) {
     try {
       return (await sendRequest(this.servers[randomInt(this.servers.length)].url, request)).body;
     } catch (error) {
@@ -96,7 +96,7 @@ class Load {
     }
   }
 
-  async #repeat(operation) {
+  async #repeatUntilStopped(operation) {
     while (this.#isRunning) {
       await operation();
     }
@@ -105,22 +105,22 @@ class Load {
 
 it('loses no acknowledged write and skips no change when an instance is killed and PostgreSQL crashes', async () => {
   const cluster = await startTemporaryCluster();
-  onTestFinished(() => cluster.remove());
+  onTestFinished(() => cluster.removeCluster());
   const accounts = await createAccounts(cluster.url);
   const servers = await Promise.all([
     startServerProcess(cluster.url),
     startServerProcess(cluster.url),
   ]);
   onTestFinished(() => Promise.all(servers.map((server) => server.stop())));
-  const load = new Load(servers, accounts);
+  const load = new LoadGenerator(servers, accounts);
   onTestFinished(() => load.stop());
 
   await load.waitForWrites();
   servers[0].child.kill('SIGKILL');
   servers[0] = await startServerProcess(cluster.url);
   await load.waitForWrites();
-  await cluster.crash();
-  await cluster.start();
+  await cluster.crashCluster();
+  await cluster.startCluster();
   await load.waitForWrites();
   await load.stop();
 

@@ -95,8 +95,8 @@ export function buildSprint(overrides: Partial<Sprint> = {}): Sprint {
 }
 
 export function buildEnergyLog(sprint: Sprint, date = TODAY): RecordOf<'energyLogs'> {
-  const stamps = { createdAt: NOW, updatedAt: NOW };
-  return { id: randomUUID(), sprintId: sprint.id, sphere: 'joy', minutes: 45, date, ...stamps };
+  const timestamps = { createdAt: NOW, updatedAt: NOW };
+  return { id: randomUUID(), sprintId: sprint.id, sphere: 'joy', minutes: 45, date, ...timestamps };
 }
 
 export function buildReflection(sprint: Sprint, answer = 'Ran daily'): RecordOf<'reflections'> {

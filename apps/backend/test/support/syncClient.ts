@@ -1,14 +1,14 @@
 import { buildChange, TODAY } from './recordBuilders.js';
 
 /** Returns the results of one push. */
-export async function push(user, changes, today = TODAY) {
+export async function pushBatch(user, changes, today = TODAY) {
   const response = await user.api.put('/sync').send({ today, changes }).expect(200);
   return response.body.results;
 }
 
 export function pushRecords(user, collection, records, today = TODAY) {
   const changes = records.map((record) => buildChange(collection, record));
-  return push(user, changes, today);
+  return pushBatch(user, changes, today);
 }
 
 export async function pullPage(user, cursor = 0) {

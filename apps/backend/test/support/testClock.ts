@@ -1,10 +1,9 @@
 import { milliseconds } from 'date-fns/milliseconds';
-
-export const TEST_NOW = '2027-01-10T12:00:00.000Z';
+import { NOW } from './recordBuilders.js';
 
 /** Returns a clock that stands still until a test moves it. */
 export function buildTestClock() {
-  let nowMs = Date.parse(TEST_NOW);
+  let nowMs = Date.parse(NOW);
   return {
     getNow: () => new Date(nowMs),
     setNow(now) {

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import supertest from 'supertest';
 import { afterAll, afterEach, beforeAll, beforeEach, inject } from 'vitest';
@@ -12,10 +11,11 @@ import { buildLogger } from '../../src/config/logger.js';
 import { buildSmtpMailer } from '../../src/services/mailer.js';
 import { setSubscription } from '../../src/services/premium.service.js';
 import { createSession } from '../../src/services/session.service.js';
+import { DAY_MS } from '../../src/services/sync/dates.js';
 import { findOrCreateUser } from '../../src/services/user.service.js';
-import { buildTestClock, TEST_NOW } from './testClock.js';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { NOW } from './recordBuilders.js';
+import { generateEmail } from './signIn.js';
+import { buildTestClock } from './testClock.js';
 
 /** The application on a loopback port, with its own database, SMTP server and clock. */
 class TestServer {
@@ -48,7 +48,7 @@ class TestServer {
   }
 
   resetState() {
-    this.clock.setNow(TEST_NOW);
+    this.clock.setNow(NOW);
     this.mails = [];
     this.logLines = [];
     this.isSmtpRefusing = false;
@@ -99,7 +99,7 @@ class TestServer {
   }
 
   /** Creates a signed-in user. Premium runs from a year before the clock to a year after it. */
-  async createUser({ plan = 'free', email = `${randomUUID()}@moonlap.test` } = {}) {
+  async createUser({ plan = 'free', email = generateEmail() } = {}) {
     const nowMs = this.clock.getNow().getTime();
     const createdAt = new Date(nowMs - 365 * DAY_MS);
     const { id } = await findOrCreateUser(this.dataSource.manager, email, createdAt);

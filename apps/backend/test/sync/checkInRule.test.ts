@@ -8,7 +8,7 @@ import {
   NOW,
   TODAY,
 } from '../support/recordBuilders.js';
-import { getCodes, pullRecords, push, pushRecords } from '../support/syncClient.js';
+import { getCodes, pullRecords, pushBatch, pushRecords } from '../support/syncClient.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -128,7 +128,7 @@ describe('undoing a check-in', () => {
     const { user, habit } = await createUserWithHabit('free');
     const first = buildCheckIn(habit, TODAY, { createdAt: '2027-01-10T09:00:00.000Z' });
     await pushRecords(user, 'checkIns', [first]);
-    await push(user, [buildTombstone('checkIns', first.id, '2027-01-10T10:00:00.000Z')]);
+    await pushBatch(user, [buildTombstone('checkIns', first.id, '2027-01-10T10:00:00.000Z')]);
     const second = buildCheckIn(habit, TODAY, { createdAt: NOW });
 
     await pushRecords(user, 'checkIns', [second]);
@@ -141,7 +141,7 @@ describe('undoing a check-in', () => {
     const first = buildCheckIn(habit, '2027-01-05');
     await pushRecords(user, 'checkIns', [first]);
     const tombstone = buildTombstone('checkIns', first.id, '2027-01-05T13:00:00.000Z');
-    await push(user, [tombstone]);
+    await pushBatch(user, [tombstone]);
 
     const second = buildCheckIn(habit, '2027-01-05', { createdAt: NOW });
     const [result] = await pushRecords(user, 'checkIns', [second]);

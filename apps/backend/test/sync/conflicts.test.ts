@@ -14,7 +14,7 @@ import {
   pullAll,
   pullPage,
   pullRecords,
-  push,
+  pushBatch,
   pushRecords,
 } from '../support/syncClient.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -66,7 +66,7 @@ describe('two edits of one record', () => {
   });
 });
 
-describe('a stamp far in the future', () => {
+describe('a timestamp far in the future', () => {
   it("is replaced by the server's time", async () => {
     const user = await server.createUser();
 
@@ -76,7 +76,7 @@ describe('a stamp far in the future', () => {
     expect(results).toEqual([{ index: 0, outcome: 'adjusted', stored }]);
   });
 
-  it('is replaced by a stamp after the stored one', async () => {
+  it('is replaced by a timestamp after the stored one', async () => {
     const user = await server.createUser();
     await pushRecords(user, 'waterDays', [buildWaterDay(3, LATER)]);
 
@@ -103,7 +103,7 @@ describe('a tombstone', () => {
     const habit = buildHabit({ name: 'Therapy' });
     await pushRecords(user, 'habits', [habit]);
 
-    await push(user, [buildTombstone('habits', habit.id)]);
+    await pushBatch(user, [buildTombstone('habits', habit.id)]);
 
     const sql = 'SELECT jsonb_strip_nulls(to_jsonb(habits)) AS columns FROM habits WHERE id = $1';
     const [{ columns }] = await server.dataSource.query(sql, [habit.id]);
@@ -120,12 +120,12 @@ describe('a tombstone', () => {
   it('is pulled in place of the record, in every collection', async () => {
     const user = await server.createUser();
     const changes = buildOneOfEach();
-    await push(user, changes);
+    await pushBatch(user, changes);
     const tombstones = changes
       .filter(({ collection }) => collection !== 'habits')
       .map(({ collection, record }) => buildTombstone(collection, record.id, LATER));
 
-    await push(user, tombstones);
+    await pushBatch(user, tombstones);
 
     expect(await pullAll(user)).toEqual([changes[0], ...tombstones]);
   });
@@ -134,7 +134,7 @@ describe('a tombstone', () => {
     const user = await server.createUser();
     const waterDay = buildWaterDay(3, EARLIER);
     const tombstone = buildTombstone('waterDays', waterDay.id);
-    await push(user, [tombstone]);
+    await pushBatch(user, [tombstone]);
 
     const results = await pushRecords(user, 'waterDays', [waterDay]);
 
@@ -146,17 +146,17 @@ describe('deleting a habit', () => {
   async function createUserWithDeletedHabit() {
     const user = await server.createUser();
     const habit = buildHabit({ updatedAt: NOW });
-    await push(user, [
+    await pushBatch(user, [
       buildChange('habits', habit),
       buildChange('checkIns', buildCheckIn(habit)),
       buildChange('checkInNotes', buildNote(habit, 'Two chapters')),
     ]);
     const tombstone = buildTombstone('habits', habit.id, EARLIER);
-    await push(user, [tombstone]);
+    await pushBatch(user, [tombstone]);
     return { user, habit, tombstone };
   }
 
-  it('leaves only its tombstone, even when the stored habit has a later stamp', async () => {
+  it('leaves only its tombstone, even when the stored habit has a later timestamp', async () => {
     const { user, tombstone } = await createUserWithDeletedHabit();
 
     expect(await pullAll(user)).toEqual([tombstone]);
@@ -172,7 +172,7 @@ describe('deleting a habit', () => {
       habits.map((habit) => buildCheckIn(habit)),
     );
 
-    await push(user, [buildTombstone('habits', habits[0].id)]);
+    await pushBatch(user, [buildTombstone('habits', habits[0].id)]);
 
     expect(await pullRecords(user, 'checkIns')).toEqual([buildCheckIn(habits[1])]);
   });
@@ -199,7 +199,7 @@ describe('deleting a habit', () => {
     const { user, habit, tombstone } = await createUserWithDeletedHabit();
     const pageBefore = await pullPage(user);
 
-    const results = await push(user, [
+    const results = await pushBatch(user, [
       tombstone,
       buildTombstone('checkIns', buildCheckIn(habit).id),
     ]);

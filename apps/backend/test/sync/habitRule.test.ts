@@ -10,7 +10,7 @@ import {
   NOW,
   TODAY,
 } from '../support/recordBuilders.js';
-import { getCodes, pullPage, pullRecords, push, pushRecords } from '../support/syncClient.js';
+import { getCodes, pullPage, pullRecords, pushBatch, pushRecords } from '../support/syncClient.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -34,7 +34,7 @@ async function createLapsedUser(habitCount) {
 }
 
 describe('the free limit', () => {
-  it('stores a fourth habit archived, with an open pause and a newer stamp', async () => {
+  it('stores a fourth habit archived, with an open pause and a newer timestamp', async () => {
     const { user } = await createUserWithHabits('free', 3);
     const habit = buildHabit({ createdAt: NOW });
 
@@ -55,7 +55,10 @@ describe('the free limit', () => {
     const { user } = await createUserWithHabits('free', 3);
     const habit = buildHabit({ createdAt: NOW });
 
-    await push(user, [buildChange('habits', habit), buildChange('checkIns', buildCheckIn(habit))]);
+    await pushBatch(user, [
+      buildChange('habits', habit),
+      buildChange('checkIns', buildCheckIn(habit)),
+    ]);
 
     expect(await pullRecords(user, 'checkIns')).toEqual([buildCheckIn(habit)]);
   });
@@ -72,7 +75,7 @@ describe('the free limit', () => {
     expect(await pullPage(user)).toEqual(pageBefore);
   });
 
-  it("accepts the device's next edit, although the adjustment took its stamp", async () => {
+  it("accepts the device's next edit, although the adjustment took its timestamp", async () => {
     const { user } = await createUserWithHabits('free', 3);
     const habit = buildHabit({ createdAt: NOW });
     await pushRecords(user, 'habits', [habit]);
@@ -105,11 +108,13 @@ describe('the free limit', () => {
     ['deleted', (habit) => buildTombstone('habits', habit.id)],
   ])(
     'scenario 20: gives a new habit the slot of one %s in the same batch',
-    async (_name, remove) => {
+    async (_name, buildRemoval) => {
       const { user, habits } = await createUserWithHabits('free', 3);
       const newHabit = buildHabit({ createdAt: NOW });
 
-      expect(await push(user, [buildChange('habits', newHabit), remove(habits[0])])).toEqual([]);
+      expect(
+        await pushBatch(user, [buildChange('habits', newHabit), buildRemoval(habits[0])]),
+      ).toEqual([]);
     },
   );
 
@@ -188,7 +193,7 @@ describe('after a lapse', () => {
       const { user, habits } = await createLapsedUser(4);
       const habit = habits[habitIndex];
 
-      const results = await push(user, [
+      const results = await pushBatch(user, [
         buildChange('habits', { ...habit, name: 'Stretch', updatedAt: editedAt }),
         buildChange('checkIns', buildCheckIn(habit, TODAY, { createdAt: editedAt })),
       ]);
@@ -207,13 +212,13 @@ describe('after a lapse', () => {
   ])('accepts %s a read-only habit', async (_name, buildEdit) => {
     const { user, habits } = await createLapsedUser(4);
 
-    expect(await push(user, [buildEdit(habits[3])])).toEqual([]);
+    expect(await pushBatch(user, [buildEdit(habits[3])])).toEqual([]);
   });
 
   it('makes the fourth habit writable once an older one is archived', async () => {
     const { user, habits } = await createLapsedUser(4);
 
-    const results = await push(user, [
+    const results = await pushBatch(user, [
       buildChange('checkIns', buildCheckIn(habits[3], TODAY, { createdAt: AFTER_LAPSE })),
       buildChange('habits', { ...habits[3], name: 'Stretch', updatedAt: AFTER_LAPSE }),
       buildChange('habits', { ...habits[0], archived: true, updatedAt: AFTER_LAPSE }),

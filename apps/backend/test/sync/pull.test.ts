@@ -13,7 +13,7 @@ import {
   NOW,
   TODAY,
 } from '../support/recordBuilders.js';
-import { pullAll, pullPage, push, pushRecords } from '../support/syncClient.js';
+import { pullAll, pullPage, pushBatch, pushRecords } from '../support/syncClient.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -48,7 +48,7 @@ it('returns only the changes after the cursor', async () => {
   const { cursor } = await pullPage(user);
   const edit = buildChange('waterDays', buildWaterDay(7, '2027-01-10T13:00:00.000Z'));
 
-  await push(user, [edit]);
+  await pushBatch(user, [edit]);
 
   expect(await pullAll(user, cursor)).toEqual([edit]);
 });
@@ -79,7 +79,7 @@ it('skips the versions of a deleted history within one page', async () => {
   const user = await createUserWithChanges(buildHistory(habit, 2099));
   const tombstone = buildTombstone('habits', habit.id);
 
-  await push(user, [tombstone]);
+  await pushBatch(user, [tombstone]);
 
   expect(await pullPage(user)).toEqual({ changes: [tombstone], cursor: 2101, latestCursor: 2101 });
 });

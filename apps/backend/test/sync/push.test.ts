@@ -19,7 +19,7 @@ import {
   pullAll,
   pullPage,
   pullRecords,
-  push,
+  pushBatch,
   pushRecords,
 } from '../support/syncClient.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -31,7 +31,7 @@ describe('storing records', () => {
     const user = await server.createUser();
     const changes = buildOneOfEach();
 
-    const results = await push(user, changes);
+    const results = await pushBatch(user, changes);
 
     expect(changes.map((change) => change.collection)).toEqual(Object.keys(recordSchemas));
     expect(results).toEqual([]);
@@ -41,16 +41,16 @@ describe('storing records', () => {
   it('accepts children that stand before their parents in the batch', async () => {
     const user = await server.createUser();
 
-    expect(await push(user, buildOneOfEach().reverse())).toEqual([]);
+    expect(await pushBatch(user, buildOneOfEach().reverse())).toEqual([]);
   });
 
   it('scenario 15: changes nothing when a push is retried', async () => {
     const user = await server.createUser();
     const changes = buildOneOfEach();
-    await push(user, changes);
+    await pushBatch(user, changes);
     const pageBefore = await pullPage(user);
 
-    const results = await push(user, changes);
+    const results = await pushBatch(user, changes);
 
     expect(results).toEqual([]);
     expect(await pullPage(user)).toEqual(pageBefore);
@@ -66,7 +66,7 @@ describe('storing records', () => {
         buildChange('checkInNotes', buildNote(habit, text)),
       ];
 
-      await push(user, changes);
+      await pushBatch(user, changes);
 
       expect(await pullAll(user)).toEqual(changes);
     },
@@ -95,7 +95,7 @@ describe('invalid input', () => {
     const user = await server.createUser();
     const validChange = buildChange('waterDays', buildWaterDay(3));
 
-    const results = await push(user, [invalidChange, validChange]);
+    const results = await pushBatch(user, [invalidChange, validChange]);
 
     expect(results).toEqual([{ index: 0, outcome: 'rejected', code: 'invalid_change' }]);
     expect(await pullAll(user)).toEqual([validChange]);
@@ -113,7 +113,7 @@ describe('invalid input', () => {
   it('rejects children whose parent it has never seen', async () => {
     const user = await server.createUser();
 
-    const results = await push(user, [
+    const results = await pushBatch(user, [
       buildChange('checkIns', buildCheckIn(buildHabit())),
       buildChange('energyLogs', buildEnergyLog(buildSprint())),
       buildChange('reflections', buildReflection(buildSprint())),
@@ -193,33 +193,33 @@ describe('quotas', () => {
 
 describe('a second account', () => {
   it('pulls nothing of the first', async () => {
-    const [owner, other] = [await server.createUser(), await server.createUser()];
-    await push(owner, buildOneOfEach());
-    await pushRecords(other, 'waterDays', [buildWaterDay(1)]);
+    const [owner, otherUser] = [await server.createUser(), await server.createUser()];
+    await pushBatch(owner, buildOneOfEach());
+    await pushRecords(otherUser, 'waterDays', [buildWaterDay(1)]);
 
-    expect(await pullAll(other)).toEqual([buildChange('waterDays', buildWaterDay(1))]);
+    expect(await pullAll(otherUser)).toEqual([buildChange('waterDays', buildWaterDay(1))]);
   });
 
   it("deletes nothing by sending the first one's ids", async () => {
-    const [owner, other] = [await server.createUser(), await server.createUser()];
+    const [owner, otherUser] = [await server.createUser(), await server.createUser()];
     const changes = buildOneOfEach();
-    await push(owner, changes);
+    await pushBatch(owner, changes);
 
     const tombstones = changes.map(({ collection, record }) =>
       buildTombstone(collection, record.id, '2027-01-10T13:00:00.000Z'),
     );
-    const results = await push(other, tombstones);
+    const results = await pushBatch(otherUser, tombstones);
 
     expect(results).toEqual([]);
     expect(await pullAll(owner)).toEqual(changes);
   });
 
   it("cannot check in the first one's habit", async () => {
-    const [owner, other] = [await server.createUser(), await server.createUser()];
+    const [owner, otherUser] = [await server.createUser(), await server.createUser()];
     const habit = buildHabit();
     await pushRecords(owner, 'habits', [habit]);
 
-    const results = await pushRecords(other, 'checkIns', [buildCheckIn(habit)]);
+    const results = await pushRecords(otherUser, 'checkIns', [buildCheckIn(habit)]);
 
     expect(getCodes(results)).toEqual(['parent_missing']);
     expect(await pullRecords(owner, 'checkIns')).toEqual([]);

@@ -6,7 +6,7 @@ import {
   buildSprint,
   NOW,
 } from '../support/recordBuilders.js';
-import { pullRecords, push, pushRecords } from '../support/syncClient.js';
+import { pullRecords, pushBatch, pushRecords } from '../support/syncClient.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -40,7 +40,7 @@ it('keeps the logs and reflection of a superseded sprint', async () => {
   const sprint = buildSprint();
   const [energyLog, reflection] = [buildEnergyLog(sprint), buildReflection(sprint)];
 
-  await push(user, [
+  await pushBatch(user, [
     buildChange('sprints', sprint),
     buildChange('energyLogs', energyLog),
     buildChange('reflections', reflection),

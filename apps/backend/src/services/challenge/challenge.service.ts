@@ -7,7 +7,7 @@ import { notifyOperator } from '../operator.service.js';
 import { lockUser } from '../user.service.js';
 import { buildNotFoundError, convertToSearchText, lockVisibleChallenge } from './challengeQuery.js';
 
-export const MAX_OWNED_CHALLENGE_COUNT = 100;
+const MAX_OWNED_CHALLENGE_COUNT = 100;
 
 /** Creates the challenge, or returns the user's stored one with the same id. Does not join it. */
 export function createChallenge(

@@ -13,7 +13,7 @@ import {
   fetchChallenges,
 } from './challengeQuery.js';
 
-export const CHALLENGE_PAGE_SIZE = 20;
+const CHALLENGE_PAGE_SIZE = 20;
 
 function findJoinedChallenges(manager: EntityManager, userId: string): Promise<Challenge[]> {
   return fetchChallenges(

@@ -1,8 +1,8 @@
 import type { EntityManager } from 'typeorm';
-import { HttpError } from '../../errors/httpError.js';
+import { buildDeletedAccountError } from '../../errors/httpError.js';
 import { DAY_MS } from './dates.js';
 
-/** A device whose clock is slow stamps its first premium edits before the purchase. */
+/** A device whose clock is slow timestamps its first premium edits before the purchase. */
 const SLOW_CLOCK_TOLERANCE_MS = DAY_MS;
 
 export interface Account {
@@ -26,7 +26,7 @@ const LOCK_ACCOUNT_SQL = `
 export async function lockAccount(manager: EntityManager, userId: string): Promise<Account> {
   const [account]: Account[] = await manager.query(LOCK_ACCOUNT_SQL, [userId]);
   if (!account) {
-    throw new HttpError('unauthorized', 'The account no longer exists.');
+    throw buildDeletedAccountError();
   }
   return account;
 }

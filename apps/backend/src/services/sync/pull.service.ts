@@ -3,7 +3,7 @@ import type { UserEntity } from '../../entities/user.entity.js';
 import type { Change, PullResponse } from '../../validators/sync.validator.js';
 import { getStatements } from './statements.js';
 
-export const MAX_PAGE_CHANGE_COUNT = 2000;
+const MAX_PAGE_CHANGE_COUNT = 2000;
 const MAX_PAGE_BYTES = 4 * 1024 * 1024;
 
 interface ChangeRow {

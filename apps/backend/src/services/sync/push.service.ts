@@ -24,7 +24,7 @@ function assertResponseFits(results: ChangeResult[]): void {
 }
 
 /** Validates and applies each of `values`. Returns a result for each that was not stored as sent. */
-export async function applyBatch(context: SyncContext, values: unknown[]): Promise<ChangeResult[]> {
+async function applyBatch(context: SyncContext, values: unknown[]): Promise<ChangeResult[]> {
   const changes = values.map(parseChange);
   const results = changes.flatMap((change, index): ChangeResult[] =>
     change ? [] : [{ index, outcome: 'rejected', code: 'invalid_change' }],

@@ -3,8 +3,8 @@ import type { ChangeCode } from '../../validators/sync.validator.js';
 import { addMilliseconds, DAY_MS } from './dates.js';
 import type { Collection, ParsedChange, Resolution, Row, Rule, SyncRecord } from './types.js';
 
-/** A stamp further ahead would outrank the edits of every other device until that time. */
-const MAX_STAMP_LEAD_MS = DAY_MS;
+/** A timestamp further ahead would outrank the edits of every other device until that time. */
+const MAX_TIMESTAMP_LEAD_MS = DAY_MS;
 
 export interface ChangeInput {
   collection: Collection;
@@ -25,7 +25,7 @@ function buildAdjustment(code: ChangeCode | null | undefined): Resolution['resul
 }
 
 /** The millisecond that an adjustment adds must not outrank the same device's next edit. */
-function getEditStamp({ updatedAt, sentUpdatedAt }: Row): string {
+function getEditTimestamp({ updatedAt, sentUpdatedAt }: Row): string {
   return sentUpdatedAt !== null && sentUpdatedAt < updatedAt ? sentUpdatedAt : updatedAt;
 }
 
@@ -43,11 +43,11 @@ function resolveConflict({ collection, change }: ChangeInput, stored: Row): Reso
   if (change.updatedAt === stored.sentUpdatedAt) {
     return { result: buildAdjustment(stored.adjustmentCode) };
   }
-  return change.updatedAt > getEditStamp(stored) ? null : { result: { outcome: 'stale' } };
+  return change.updatedAt > getEditTimestamp(stored) ? null : { result: { outcome: 'stale' } };
 }
 
-function chooseStamp({ change, stored, now }: ChangeInput, isAdjusted: boolean): string {
-  if (change.updatedAt <= addMilliseconds(now, MAX_STAMP_LEAD_MS)) {
+function chooseTimestamp({ change, stored, now }: ChangeInput, isAdjusted: boolean): string {
+  if (change.updatedAt <= addMilliseconds(now, MAX_TIMESTAMP_LEAD_MS)) {
     return isAdjusted ? addMilliseconds(change.updatedAt, 1) : change.updatedAt;
   }
   return stored && stored.updatedAt >= now ? addMilliseconds(stored.updatedAt, 1) : now;
@@ -60,7 +60,7 @@ function acceptChange(
 ): Resolution {
   const { change, stored } = input;
   const isAdjusted = record !== change.record && !isDeepStrictEqual(record, change.record);
-  const updatedAt = chooseStamp(input, isAdjusted);
+  const updatedAt = chooseTimestamp(input, isAdjusted);
   const row = { id: change.id, updatedAt, record: record && { ...record, updatedAt } };
 
   if (isAdjusted || updatedAt !== change.updatedAt) {
@@ -69,9 +69,10 @@ function acceptChange(
       result: buildAdjustment(code),
     };
   }
-  // A stamp that was too far ahead stays known, so that its retry cannot overwrite this edit.
-  const previousStamp = stored?.sentUpdatedAt ?? null;
-  const sentUpdatedAt = previousStamp !== null && previousStamp > updatedAt ? previousStamp : null;
+  // A timestamp that was too far ahead stays known, so that its retry cannot overwrite this edit.
+  const previousTimestamp = stored?.sentUpdatedAt ?? null;
+  const sentUpdatedAt =
+    previousTimestamp !== null && previousTimestamp > updatedAt ? previousTimestamp : null;
   return { row: { ...row, sentUpdatedAt, adjustmentCode: null } };
 }
 
@@ -96,12 +97,12 @@ export function resolveChange(input: ChangeInput): Resolution {
     return acceptChange(input, change.record);
   }
 
-  const verdict = rule({
+  const ruleResult = rule({
     sent: change.record,
     stored: stored?.record ?? null,
     parent: parent?.record ?? null,
   });
-  return 'rejection' in verdict
-    ? buildRejection(verdict.rejection)
-    : acceptChange(input, verdict.record, verdict.code);
+  return 'rejection' in ruleResult
+    ? buildRejection(ruleResult.rejection)
+    : acceptChange(input, ruleResult.record, ruleResult.code);
 }

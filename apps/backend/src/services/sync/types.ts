@@ -38,7 +38,7 @@ export interface SyncContext {
 }
 
 /** The record to store, which may differ from the one sent, or the reason to store nothing. */
-export type Verdict<R> = { record: R; code?: ChangeCode } | { rejection: ChangeCode };
+export type RuleResult<R> = { record: R; code?: ChangeCode } | { rejection: ChangeCode };
 
 export interface RuleInput<R> {
   sent: R;
@@ -47,13 +47,13 @@ export interface RuleInput<R> {
   parent: SyncRecord | null;
 }
 
-export type Rule<R> = (input: RuleInput<R>) => Verdict<R>;
+export type Rule<R> = (input: RuleInput<R>) => RuleResult<R>;
 
 export interface CollectionDefinition<R extends SyncRecord = SyncRecord> {
   entity: new () => SyncedRecordEntity;
   /** The most rows that one account may have, tombstones included. */
   quota: number;
-  /** A tombstone wins whatever the stamps, and deletes the rows whose ids start with `id:`. */
+  /** A tombstone wins whatever the timestamps, and deletes the rows whose ids start with `id:`. */
   isDeletionFinal?: boolean;
   parent?: {
     name: CollectionName;
