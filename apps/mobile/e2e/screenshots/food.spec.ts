@@ -6,12 +6,12 @@ import { DEFAULT_FOOD_SCAN } from '../../dev/memoryServer/routes/foodRoutes';
 import { captureWithText } from '../support/captureWithText';
 import { pressButton } from '../support/device';
 import { captureScreen, SCENE_EMAIL, test } from '../support/sceneTest';
-import { FOOD_RECORDS } from './records/food';
+import { foodRecords } from './records/food';
 
 const SCAN_ROUTE = 'POST /food/scan';
 const TYPICAL_ACCOUNT = {
   plan: 'premium' as const,
-  ...FOOD_RECORDS,
+  ...foodRecords,
   nutritionTargets: [buildNutritionTarget()],
 };
 

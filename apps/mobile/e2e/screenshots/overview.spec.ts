@@ -1,9 +1,9 @@
 import { openTab } from '../support/device';
 import { captureScreen, test } from '../support/sceneTest';
-import { FOOD_RECORDS } from './records/food';
+import { foodRecords } from './records/food';
 import { habitRecords } from './records/habits';
 import { sprintRecords } from './records/sprint';
-import { WATER_RECORDS } from './records/water';
+import { waterRecords } from './records/water';
 import { weightRecords } from './records/weight';
 
 test('Today and Profile with every kind of record', async ({ page, openScene }) => {
@@ -11,8 +11,8 @@ test('Today and Profile with every kind of record', async ({ page, openScene }) 
     plan: 'premium',
     ...habitRecords,
     ...sprintRecords,
-    ...WATER_RECORDS,
-    ...FOOD_RECORDS,
+    ...waterRecords,
+    ...foodRecords,
     ...weightRecords,
   });
   await captureScreen(page, 'today');

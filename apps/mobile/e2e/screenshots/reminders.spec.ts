@@ -5,11 +5,11 @@ import { openTab, pressButton } from '../support/device';
 import { restartWithSettings } from '../support/restartWithSettings';
 import { captureScreen, test } from '../support/sceneTest';
 import { habitRecords } from './records/habits';
-import { WATER_RECORDS } from './records/water';
+import { waterRecords } from './records/water';
 
 const RECORDS = {
   ...habitRecords,
-  ...WATER_RECORDS,
+  ...waterRecords,
   sprints: [buildSprint({ startDate: '2027-01-03' })],
 };
 

@@ -3,7 +3,7 @@ import { openTab } from '../support/device';
 import { captureScreen, test } from '../support/sceneTest';
 import { habitRecords } from './records/habits';
 import { sprintRecords } from './records/sprint';
-import { WATER_RECORDS } from './records/water';
+import { waterRecords } from './records/water';
 
 const DECORATED_THEMES = ['Katana', 'Winter', 'Halloween'];
 const CHALLENGES = [
@@ -22,7 +22,7 @@ for (const themeName of DECORATED_THEMES) {
       plan: 'premium',
       ...habitRecords,
       ...sprintRecords,
-      ...WATER_RECORDS,
+      ...waterRecords,
       prepare: (server) => server.seedChallenges(CHALLENGES),
     });
     await selectTheme(page, themeName);

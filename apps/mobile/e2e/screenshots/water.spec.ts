@@ -2,7 +2,7 @@ import { buildHabit } from '../../../../packages/domain/test/builders/habits';
 import { buildWaterDay, buildWaterSettings } from '../../../../packages/domain/test/builders/water';
 import { pressButton } from '../support/device';
 import { captureScreen, SCENE_TODAY, test } from '../support/sceneTest';
-import { WATER_RECORDS } from './records/water';
+import { waterRecords } from './records/water';
 
 test('water on the first day', async ({ page, openScene }) => {
   await openScene();
@@ -16,7 +16,7 @@ test('water on the first day', async ({ page, openScene }) => {
 });
 
 test('water in a typical week', async ({ page, openScene }) => {
-  await openScene({ ...WATER_RECORDS, habits: [buildHabit()] });
+  await openScene({ ...waterRecords, habits: [buildHabit()] });
 
   await pressButton(page, /^Water, /);
   await captureScreen(page, 'water');

@@ -5,7 +5,7 @@ import { SCENE_TODAY } from '../../support/sceneTest';
 const YESTERDAY = addDays(SCENE_TODAY, -1);
 
 /** 1,240 kcal today, and more than the usual target yesterday. */
-export const FOOD_RECORDS = {
+export const foodRecords = {
   foodEntries: buildFoodEntries([
     {
       date: YESTERDAY,

@@ -7,7 +7,7 @@ import { SCENE_TODAY } from '../../support/sceneTest';
 
 const WEEK_OF_GLASSES = [8, 6, 8, 9, 7, 8, 5];
 
-export const WATER_RECORDS = {
+export const waterRecords = {
   waterSettings: [buildWaterSettings({ remindersEnabled: true })],
   waterDays: WEEK_OF_GLASSES.map((glasses, index) =>
     buildWaterDay({ date: addDays(SCENE_TODAY, index - 6), glasses }),
