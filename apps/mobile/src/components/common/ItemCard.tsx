@@ -43,7 +43,7 @@ export function ItemCard({
         <View style={styles.texts}>
           <AppText weight="bold">{title}</AppText>
           <AppText variant="caption" colour="textSecondary">
-            {details.join(' · ')}
+            {details.join(isCompact ? '\n' : ' · ')}
           </AppText>
         </View>
       </Touchable>

@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useScrollToTop } from '@react-navigation/native';
 import { useContext, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View, type ScrollViewProps, type ViewStyle } from 'react-native';
+import { ScrollView, View, type ViewProps, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, SPACING } from '../../theme';
@@ -39,20 +39,23 @@ export function ScreenFrame({ header, children }: ScreenFrameProps): ReactElemen
   );
 }
 
-interface ScreenProps
-  extends ScreenFrameProps, Pick<ScrollViewProps, 'refreshControl' | 'scrollEnabled'> {}
-
 /** A scrolling screen without text fields. */
-export function Screen({ header, children, ...scrollProps }: ScreenProps): ReactElement {
+export function Screen({ header, children }: ScreenFrameProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
   return (
     <ScreenFrame header={header}>
-      <ScrollView ref={scrollRef} {...scrollProps} contentContainerStyle={useScreenContentStyle()}>
+      <ScrollView ref={scrollRef} contentContainerStyle={useScreenContentStyle()}>
         {children}
       </ScrollView>
     </ScreenFrame>
   );
+}
+
+/** Holds a screen's main action below its content, clear of the home bar. */
+export function ScreenFooter({ style, ...viewProps }: ViewProps): ReactElement {
+  const paddingBottom = useSafeAreaInsets().bottom + SPACING.sm;
+  return <View {...viewProps} style={[useStyles().footer, { paddingBottom }, style]} />;
 }
 
 interface FormScreenProps extends ScreenFrameProps {
@@ -62,7 +65,6 @@ interface FormScreenProps extends ScreenFrameProps {
 
 /** A scrolling screen that keeps the focused field and the footer above the keyboard. */
 export function FormScreen({ header, footer, children }: FormScreenProps): ReactElement {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const hasFooter = Boolean(footer);
@@ -78,12 +80,9 @@ export function FormScreen({ header, footer, children }: FormScreenProps): React
       </KeyboardAwareScrollView>
       {hasFooter && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, { paddingBottom: insets.bottom + SPACING.sm }]}
-          >
+          <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
             {footer}
-          </View>
+          </ScreenFooter>
         </KeyboardStickyView>
       )}
     </ScreenFrame>

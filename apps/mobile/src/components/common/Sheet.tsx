@@ -3,18 +3,21 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
+import { useIsFocused } from '@react-navigation/native';
 import {
   createContext,
   useContext,
   useEffect,
+  useEffectEvent,
+  useId,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeOut, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useOverlayStore } from '../../hooks/ui/overlayStore';
+import { useOverlayState, useOverlayStore } from '../../hooks/ui/overlayStore';
 import { useHardwareBack } from '../../hooks/ui/useHardwareBack';
 import { DISCARD_DRAFT_DIALOG, useOverlays } from '../../hooks/ui/useOverlays';
 import { createThemedStyles, RADIUS, SPACING, ThemeContext, useTheme } from '../../theme';
@@ -39,19 +42,37 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A bottom sheet that is open for as long as it is mounted. */
-export function Sheet(props: SheetProps): ReactElement {
-  const theme = useTheme();
-  const store = useOverlayStore();
+/** A bottom sheet that is open for as long as it is mounted. Leaving its screen closes it. */
+export function Sheet(props: SheetProps): ReactElement | null {
+  const isScreenFocused = useIsFocused();
+  const closeSheet = useEffectEvent(props.onClose);
 
   useEffect(() => {
+    if (!isScreenFocused) {
+      closeSheet();
+    }
+  }, [isScreenFocused]);
+
+  // A tab freezes one render after it loses focus, which can be too early for `onClose` to apply.
+  return isScreenFocused ? <SheetPortal {...props} /> : null;
+}
+
+function SheetPortal(props: SheetProps): ReactElement {
+  const theme = useTheme();
+  const store = useOverlayStore();
+  // The portal host renders an array: without a key, a sheet inherits the state of the one it replaces.
+  const portalKey = useId();
+
+  useEffect(() => {
+    // The sheet rises only for its own fields, so a keyboard that is already open would cover it.
+    Keyboard.dismiss();
     store.setState(({ openSheetCount }) => ({ openSheetCount: openSheetCount + 1 }));
     return () => store.setState(({ openSheetCount }) => ({ openSheetCount: openSheetCount - 1 }));
   }, [store]);
 
   return (
     <Portal>
-      <ThemeContext value={theme}>
+      <ThemeContext key={portalKey} value={theme}>
         <SheetLayer {...props} />
       </ThemeContext>
     </Portal>
@@ -76,6 +97,9 @@ function SheetLayer({
   const { height } = useWindowDimensions();
   const { showDialog } = useOverlays();
   const [hasDraft, setHasDraft] = useState(false);
+  const openSheetCount = useOverlayState((state) => state.openSheetCount);
+  const [stackDepth] = useState(openSheetCount);
+  const isCovered = openSheetCount > stackDepth;
 
   async function requestClose(): Promise<void> {
     if (!hasDraft || (await showDialog(DISCARD_DRAFT_DIALOG))) {
@@ -86,7 +110,8 @@ function SheetLayer({
 
   return (
     <Animated.View
-      aria-modal
+      aria-modal={!isCovered}
+      aria-hidden={isCovered}
       exiting={FadeOut.duration(150)}
       onAccessibilityEscape={requestClose}
       style={StyleSheet.absoluteFill}
@@ -95,6 +120,8 @@ function SheetLayer({
         role="button"
         accessibilityLabel={`Close ${title}`}
         onPress={requestClose}
+        // Without this VoiceOver taps the centre of the screen, which a tall sheet covers.
+        onAccessibilityTap={requestClose}
         style={StyleSheet.absoluteFill}
       />
       <BottomSheet

@@ -12,7 +12,6 @@ interface StepperProps {
   value: number;
   range: Range;
   onChange(value: number): void;
-  step?: number;
   formatValue?(value: number): string;
 }
 
@@ -21,7 +20,6 @@ export function Stepper({
   value,
   range,
   onChange,
-  step = 1,
   formatValue = String,
 }: StepperProps): ReactElement {
   const { haptics } = useServices();
@@ -39,7 +37,7 @@ export function Stepper({
         icon="remove"
         accessibilityLabel={`Decrease ${accessibilityLabel}`}
         isDisabled={value <= range.min}
-        onPress={() => changeValue(-step)}
+        onPress={() => changeValue(-1)}
       />
       <AppText
         weight="bold"
@@ -53,7 +51,7 @@ export function Stepper({
         icon="add"
         accessibilityLabel={`Increase ${accessibilityLabel}`}
         isDisabled={value >= range.max}
-        onPress={() => changeValue(step)}
+        onPress={() => changeValue(1)}
       />
     </View>
   );

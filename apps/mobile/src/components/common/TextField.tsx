@@ -2,6 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { getTextLength } from '@moonlap/domain';
 import { useContext, useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { useIsCompact } from '../../hooks/ui/useIsCompact';
 import { createThemedStyles, RADIUS, SPACING, TEXT_STYLES, useTheme } from '../../theme';
 import { AppText } from './AppText';
 import { FieldError, FieldLabel } from './FieldLabel';
@@ -15,7 +16,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
   error?: string;
   icon?: IconName;
   unit?: string;
-  /** Shows a counter. Longer text is kept, so that a paste loses nothing; the form reports it. */
+  /** Shows a counter where it fits. Longer text is kept, so that a paste loses nothing; the form reports it. */
   maxGraphemes?: number;
   containerStyle?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
@@ -37,11 +38,11 @@ export function TextField({
   const styles = useStyles();
   const { colours, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const isInSheet = useContext(IsInSheetContext);
   // The sheet's input tells the sheet to move above the keyboard.
-  const Input = (
-    useContext(IsInSheetContext) ? BottomSheetTextInput : TextInput
-  ) as typeof TextInput;
+  const Input = (isInSheet ? BottomSheetTextInput : TextInput) as typeof TextInput;
   const isMultiline = inputProps.multiline;
+  const isCompact = useIsCompact();
 
   return (
     <View style={[styles.container, containerStyle]}>
@@ -73,11 +74,12 @@ export function TextField({
           style={[
             styles.input,
             isMultiline ? styles.multilineInput : styles.singleLineInput,
+            isMultiline && isInSheet && styles.boundedInput,
             style,
           ]}
         />
         {unit && <AppText colour="textSecondary">{unit}</AppText>}
-        {maxGraphemes !== undefined && (
+        {maxGraphemes !== undefined && (isMultiline || !isCompact) && (
           <LengthCounter text={inputProps.value} maxGraphemes={maxGraphemes} />
         )}
       </View>
@@ -134,4 +136,6 @@ const useStyles = createThemedStyles((colours) => ({
     lineHeight: TEXT_STYLES.body.lineHeight,
     textAlignVertical: 'top',
   },
+  // A sheet does not scroll to the caret, so a long text scrolls inside its field.
+  boundedInput: { maxHeight: 140 },
 }));

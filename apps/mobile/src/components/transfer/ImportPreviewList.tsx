@@ -1,12 +1,18 @@
 import type { ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { describePlanCounts } from '../../formatting/importPlanText';
 import type { ImportPreview } from '../../hooks/transfer/useImport';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
-import { createThemedStyles, SPACING } from '../../theme';
-import { Banner, Button, Card, SectionHeader, useScreenContentStyle } from '../common';
+import { SPACING } from '../../theme';
+import {
+  Banner,
+  Button,
+  Card,
+  ScreenFooter,
+  SectionHeader,
+  useScreenContentStyle,
+} from '../common';
 import { AdaptationList } from './AdaptationList';
 import { PlannedHabitCard } from './PlannedHabitCard';
 import { PreviewSummary } from './PreviewSummary';
@@ -24,8 +30,6 @@ export function ImportPreviewList({
   onCancel,
   onOfferPremium,
 }: ImportPreviewListProps): ReactElement {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const formatter = useFormatter();
   const { plan } = preview;
   const limitedCount = plan.habits.filter(({ adaptations }) =>
@@ -62,7 +66,7 @@ export function ImportPreviewList({
         ListHeaderComponent={header}
         contentContainerStyle={useScreenContentStyle(true)}
       />
-      <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.sm }]}>
+      <ScreenFooter style={styles.footer}>
         {plan.changes.length === 0 ? (
           <Button title="Done" onPress={onCancel} style={styles.mainButton} />
         ) : (
@@ -71,21 +75,14 @@ export function ImportPreviewList({
             <Button title="Import" onPress={onConfirm} style={styles.mainButton} />
           </>
         )}
-      </View>
+      </ScreenFooter>
     </>
   );
 }
 
-const useStyles = createThemedStyles((colours) => ({
+const styles = StyleSheet.create({
   header: { gap: SPACING.md },
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: SPACING.sm,
-    paddingTop: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    backgroundColor: colours.background,
-  },
+  footer: { flexDirection: 'row', flexWrap: 'wrap' },
   button: { flexGrow: 1 },
   mainButton: { flexGrow: 3 },
-}));
+});

@@ -1,7 +1,6 @@
 import type { WeightEntry } from '@moonlap/api-client';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 import { formatEntryDay, formatWeight } from '../../formatting/weightText';
 import { useGetToday } from '../../hooks/data/useGetToday';
 import { useRecord } from '../../hooks/data/useRecord';
@@ -54,11 +53,6 @@ function WeightForm({ entry, onClose }: WeightSheetProps): ReactElement {
     onClose();
   });
 
-  function openPicker(): void {
-    Keyboard.dismiss();
-    setIsPickerOpen(true);
-  }
-
   return (
     <>
       <WeightInput
@@ -71,7 +65,7 @@ function WeightForm({ entry, onClose }: WeightSheetProps): ReactElement {
           icon="calendar-outline"
           title="Day"
           value={formatEntryDay(date, today, formatter)}
-          onPress={openPicker}
+          onPress={() => setIsPickerOpen(true)}
         />
       </ListGroup>
       {existingEntry && date !== entry?.date && (

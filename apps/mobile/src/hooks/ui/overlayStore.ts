@@ -27,7 +27,7 @@ export interface OverlayState {
   openSheetCount: number;
 }
 
-export const INITIAL_OVERLAY_STATE: OverlayState = {
+const INITIAL_OVERLAY_STATE: OverlayState = {
   toast: null,
   dialog: null,
   paywall: null,
