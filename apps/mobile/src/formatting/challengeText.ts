@@ -1,5 +1,5 @@
 import type { Challenge } from '@moonlap/api-client';
-import type { ChallengeProgress } from '@moonlap/domain';
+import { addDays, type ChallengeProgress, type LocalDate } from '@moonlap/domain';
 import type { Formatter } from './formatter';
 
 export function describeParticipants(
@@ -10,6 +10,17 @@ export function describeParticipants(
     return 'Just for you';
   }
   return participants === 0 ? 'Be the first' : `${formatNumber(participants)} taking part`;
+}
+
+export function describeChallengeTerms(
+  { days }: Challenge,
+  today: LocalDate,
+  { formatDate }: Formatter,
+): string {
+  const endDate = addDays(today, days - 1);
+  const isThisYear = endDate.slice(0, 4) === today.slice(0, 4);
+  const endText = formatDate(endDate, isThisYear ? 'dayMonth' : 'dayMonthYear');
+  return `It becomes a daily habit from today until ${endText}. Nobody sees your check-ins.`;
 }
 
 export function describeChallengeResult({ doneCount, dayCount }: ChallengeProgress): string {

@@ -49,6 +49,16 @@ describe('the list', () => {
     expect(screen.queryByText('Cold showers')).not.toBeOnTheScreen();
   });
 
+  it('reloads on return to the tab', async () => {
+    const { user, server } = await openChallenges();
+    await openTab(user, 'Today');
+    server.seedChallenges([{ title: 'Early nights' }]);
+
+    await openTab(user, 'Challenges');
+
+    expect(await screen.findByText('Early nights')).toBeOnTheScreen();
+  });
+
   it('loads the next page at the end of the list', async () => {
     await openChallenges(
       Array.from({ length: 25 }, (_, index) => ({ title: `Challenge ${index}` })),
@@ -94,6 +104,14 @@ describe('joining', () => {
     expect(
       await screen.findByLabelText('Cold showers, Day 1 of 7, 55 taking part'),
     ).toBeOnTheScreen();
+  });
+
+  it('names the year of an end date in the next one', async () => {
+    const { user } = await openChallenges([{ ...COLD_SHOWERS, days: 365 }]);
+
+    await pressButton(user, /^Cold showers, 365 days/);
+
+    expect(await screen.findByText(/from today until 12 January 2028\./)).toBeOnTheScreen();
   });
 
   it('says on Today how a challenge went', async () => {

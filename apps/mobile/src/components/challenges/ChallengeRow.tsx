@@ -1,5 +1,5 @@
 import type { Challenge } from '@moonlap/api-client';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeParticipants } from '../../formatting/challengeText';
 import { useJoinChallenge } from '../../hooks/challenges/useChallengeActions';
@@ -14,7 +14,7 @@ function getChallengeColour({ id }: Challenge): string {
   return HABIT_COLOURS[parseInt(id.slice(-4), 16) % HABIT_COLOURS.length]!.value;
 }
 
-export function ChallengeRow({
+export const ChallengeRow = memo(function ChallengeRow({
   challenge,
   isJoined,
 }: {
@@ -71,7 +71,7 @@ export function ChallengeRow({
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   joined: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, paddingRight: SPACING.xs },

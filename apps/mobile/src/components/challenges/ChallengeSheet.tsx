@@ -1,8 +1,7 @@
 import type { Challenge } from '@moonlap/api-client';
-import { addDays } from '@moonlap/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeParticipants } from '../../formatting/challengeText';
+import { describeChallengeTerms, describeParticipants } from '../../formatting/challengeText';
 import {
   useReportChallenge,
   useWithdrawChallenge,
@@ -29,7 +28,7 @@ export function ChallengeSheet({
 }: ChallengeSheetProps): ReactElement {
   const formatter = useFormatter();
   const isOnline = useIsOnline();
-  const endDate = addDays(useToday(), challenge.days - 1);
+  const today = useToday();
   const withdraw = useWithdrawChallenge();
   const report = useReportChallenge();
 
@@ -52,7 +51,7 @@ export function ChallengeSheet({
       </View>
       <AppText align="center">
         {onJoin
-          ? `It becomes a daily habit from today until ${formatter.formatDate(endDate, 'dayMonth')}. Nobody sees your check-ins.`
+          ? describeChallengeTerms(challenge, today, formatter)
           : 'You’re taking part. To leave, archive or delete its habit.'}
       </AppText>
       {!isOnline && (

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { describeParticipants } from '../../formatting/challengeText';
 import { useCheckInDates } from '../../hooks/data/useCheckInDates';
 import { useToday } from '../../hooks/data/useToday';
+import { useIsCompact } from '../../hooks/ui/useIsCompact';
 import { useFormatter } from '../../hooks/useFormatter';
 import { FIXED_COLOURS, SPACING } from '../../theme';
 import { AppText, EmojiBadge, GradientCard, ProgressBar, Touchable } from '../common';
@@ -22,6 +23,7 @@ export function RunningChallengeCard({
 }: RunningChallengeCardProps): ReactElement {
   const navigation = useNavigation();
   const formatter = useFormatter();
+  const isCompact = useIsCompact();
   const { dayNumber, dayCount } = getChallengeProgress(
     habit,
     useCheckInDates(habit.id),
@@ -45,7 +47,7 @@ export function RunningChallengeCard({
               {habit.name}
             </AppText>
             <AppText variant="label" colour="onGradientSecondary">
-              {details.join(' · ')}
+              {details.join(isCompact ? '\n' : ' · ')}
             </AppText>
           </View>
         </View>

@@ -57,16 +57,13 @@ export function useWithdrawChallenge(): ChallengeMutation {
   const { api } = useAccount();
   const { showDialog, showToast } = useOverlays();
   return useChallengeMutation(async ({ id, title }) => {
-    const message =
-      'Nobody else can join it. Everyone taking part keeps their habit, and so do you.';
-    if (
-      await showDialog({
-        title: `Withdraw “${title}”?`,
-        message,
-        confirmTitle: 'Withdraw',
-        isDestructive: true,
-      })
-    ) {
+    const isConfirmed = await showDialog({
+      title: `Withdraw “${title}”?`,
+      message: 'Nobody else can join it. Everyone taking part keeps their habit, and so do you.',
+      confirmTitle: 'Withdraw',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
       await api.withdrawChallenge(id);
       showToast({ message: 'Challenge withdrawn.' });
     }
@@ -77,16 +74,14 @@ export function useReportChallenge(): ChallengeMutation {
   const { api } = useAccount();
   const { showDialog, showToast } = useOverlays();
   return useChallengeMutation(async ({ id, title }) => {
-    const message =
-      'It disappears from your list, and we take a look. Its creator isn’t told who reported it.';
-    if (
-      await showDialog({
-        title: `Report “${title}”?`,
-        message,
-        confirmTitle: 'Report',
-        isDestructive: true,
-      })
-    ) {
+    const isConfirmed = await showDialog({
+      title: `Report “${title}”?`,
+      message:
+        'It disappears from your list, and we take a look. Its creator isn’t told who reported it.',
+      confirmTitle: 'Report',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
       await api.reportChallenge(id);
       showToast({ message: 'Thank you. We’ll take a look.' });
     }

@@ -1,4 +1,5 @@
 import type { Challenge } from '@moonlap/api-client';
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { z } from 'zod';
 import { useApi } from '../data/useApi';
@@ -37,13 +38,14 @@ export interface ChallengeList {
   joined: Challenge[];
   fetchedAt: string | undefined;
   error: Error | null;
-  isLoadingMore: boolean;
-  loadMore(): void;
+  isLoadingNextPage: boolean;
+  loadNextPage(): void;
   reloadList(): Promise<unknown>;
 }
 
 export function useChallengeList(search: string): ChallengeList {
   const api = useApi();
+  const isFocused = useIsFocused();
   const { clock } = useServices();
   const [cachedPage, setCachedPage] = useLocalValue(CACHED_FIRST_PAGE);
 
@@ -63,7 +65,15 @@ export function useChallengeList(search: string): ChallengeList {
     },
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepPreviousData,
+    // The tab stays mounted. It makes no request while hidden, and reloads on return.
+    subscribed: isFocused,
   });
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetching && !query.isError) {
+      void query.fetchNextPage();
+    }
+  }
 
   const pages = query.data?.pages;
   const cachedMatches = cachedPage?.challenges.filter(({ title }) =>
@@ -74,9 +84,8 @@ export function useChallengeList(search: string): ChallengeList {
     joined: (pages?.[0] ?? cachedPage)?.joined ?? [],
     fetchedAt: cachedPage?.fetchedAt,
     error: query.error,
-    isLoadingMore: query.isFetchingNextPage,
-    loadMore: () =>
-      void (query.hasNextPage && !query.isFetching && !query.isError && query.fetchNextPage()),
+    isLoadingNextPage: query.isFetchingNextPage,
+    loadNextPage,
     reloadList: query.refetch,
   };
 }

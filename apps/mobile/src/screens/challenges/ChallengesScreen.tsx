@@ -1,7 +1,8 @@
 import { INPUT_LIMITS, truncateText } from '@moonlap/domain';
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
-import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
+import { FlatList, RefreshControl, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import {
   ChallengeSkeletons,
   EmptyChallengeList,
@@ -23,6 +24,12 @@ import { useDebouncedValue } from '../../hooks/ui/useDebouncedValue';
 import { SPACING, useTheme } from '../../theme';
 
 const SEARCH_DELAY_MS = 300;
+/** Leaves room for two results between the search field and the keyboard. */
+const KEYBOARD_OFFSET = 180;
+
+function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
+  return <KeyboardAwareScrollView {...props} bottomOffset={KEYBOARD_OFFSET} />;
+}
 
 export function ChallengesScreen(): ReactElement {
   const navigation = useNavigation();
@@ -86,8 +93,8 @@ export function ChallengesScreen(): ReactElement {
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={<EmptyChallengeList list={list} search={search} />}
-        ListFooterComponent={list.isLoadingMore ? <ChallengeSkeletons rowCount={1} /> : null}
-        onEndReached={list.loadMore}
+        ListFooterComponent={list.isLoadingNextPage ? <ChallengeSkeletons rowCount={1} /> : null}
+        onEndReached={list.loadNextPage}
         refreshControl={
           <RefreshControl
             refreshing={isRefreshing}
@@ -97,7 +104,7 @@ export function ChallengesScreen(): ReactElement {
             progressBackgroundColor={colours.surface}
           />
         }
-        automaticallyAdjustKeyboardInsets
+        renderScrollComponent={renderScrollView}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[contentStyle, styles.rows]}
