@@ -1,4 +1,5 @@
 import type { NutritionInput } from '@moonlap/domain';
+import { formatKcal } from './foodText';
 import type { Formatter } from './formatter';
 
 export const ACTIVITY_TEXTS: Record<
@@ -23,10 +24,6 @@ export const TARGET_WARNING_TEXTS = {
     'This formula is made for adults. While you’re still growing, ask a doctor before you change how you eat.',
   lowIntake: 'This is very little food for a day. Ask a doctor before you follow it.',
 };
-
-export function formatKcal(kcal: number, { formatNumber }: Formatter): string {
-  return `${formatNumber(kcal)} kcal`;
-}
 
 /** Returns "+979 kcal", "−414 kcal" or "0 kcal". */
 export function formatKcalDifference(kcal: number, formatter: Formatter): string {

@@ -3,11 +3,11 @@ import { getKcalBreakdown, getTargetWarning } from '@moonlap/domain';
 import type { ReactElement } from 'react';
 import {
   ACTIVITY_TEXTS,
-  formatKcal,
   formatKcalDifference,
   GOAL_TEXTS,
   TARGET_WARNING_TEXTS,
 } from '../../formatting/calculatorText';
+import { formatKcal } from '../../formatting/foodText';
 import { formatWeight } from '../../formatting/weightText';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';

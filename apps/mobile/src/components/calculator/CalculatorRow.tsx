@@ -1,7 +1,7 @@
 import { NUTRITION_TARGET_ID } from '@moonlap/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { formatKcal } from '../../formatting/calculatorText';
+import { formatKcal } from '../../formatting/foodText';
 import { useRecord } from '../../hooks/data/useRecord';
 import { useFormatter } from '../../hooks/useFormatter';
 import { ListRow } from '../common';
