@@ -35,6 +35,17 @@ test('a whole cycle: setup, logs, reflection, a restart, Finish, the PDF and the
     await pressButton(page, `Add ${minutes} minutes of ${sphere}`);
   }
 
+  async function listStatuses() {
+    const { data } = await backend.httpClient.get('/sync', {
+      params: { cursor: 0 },
+      headers: { Authorization: `Bearer ${session.token}` },
+    });
+    return data.changes
+      .filter(({ collection }) => collection === 'sprints')
+      .map(({ record }) => record.status)
+      .sort();
+  }
+
   await test.step('day 1: set up and log', async () => {
     await pressButton(page, 'Start a sprint');
     await pressButton(page, 'Increase Drive hours');
@@ -64,6 +75,10 @@ test('a whole cycle: setup, logs, reflection, a restart, Finish, the PDF and the
     for (const [question, answer] of Object.entries(ANSWERS)) {
       await expect(page.getByLabel(question)).toHaveValue(answer);
     }
+  });
+
+  await test.step('the server holds the status reflection', async () => {
+    await expect.poll(listStatuses).toEqual(['reflection']);
   });
 
   await test.step('finish and export', async () => {
@@ -97,16 +112,6 @@ test('a whole cycle: setup, logs, reflection, a restart, Finish, the PDF and the
   });
 
   await test.step('the server holds both sprints', async () => {
-    const listStatuses = async () => {
-      const { data } = await backend.httpClient.get('/sync', {
-        params: { cursor: 0 },
-        headers: { Authorization: `Bearer ${session.token}` },
-      });
-      return data.changes
-        .filter(({ collection }) => collection === 'sprints')
-        .map(({ record }) => record.status)
-        .sort();
-    };
     await expect.poll(listStatuses).toEqual(['action', 'completed']);
   });
 });
