@@ -20,6 +20,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOverlayState, useOverlayStore } from '../../hooks/ui/overlayStore';
 import { useHardwareBack } from '../../hooks/ui/useHardwareBack';
 import { DISCARD_DRAFT_DIALOG, useOverlays } from '../../hooks/ui/useOverlays';
+import { useScrollToFocusedField } from '../../hooks/ui/useScrollToFocusedField';
 import { createThemedStyles, RADIUS, SPACING, ThemeContext, useTheme } from '../../theme';
 import { AppText } from './AppText';
 
@@ -96,6 +97,7 @@ function SheetLayer({
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const { showDialog } = useOverlays();
+  const { scrollRef, contentRef } = useScrollToFocusedField();
   const [hasDraft, setHasDraft] = useState(false);
   const openSheetCount = useOverlayState((state) => state.openSheetCount);
   const [stackDepth] = useState(openSheetCount);
@@ -138,18 +140,20 @@ function SheetLayer({
         topInset={insets.top}
         onClose={onClose}
       >
-        <BottomSheetScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{ ...styles.content, paddingBottom: insets.bottom + SPACING.lg }}
-        >
-          {!isTitleHidden && (
-            <AppText role="heading" variant="subtitle">
-              {title}
-            </AppText>
-          )}
-          <IsInSheetContext value>
-            <SetHasDraftContext value={setHasDraft}>{children}</SetHasDraftContext>
-          </IsInSheetContext>
+        <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+          <View
+            ref={contentRef}
+            style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+          >
+            {!isTitleHidden && (
+              <AppText role="heading" variant="subtitle">
+                {title}
+              </AppText>
+            )}
+            <IsInSheetContext value>
+              <SetHasDraftContext value={setHasDraft}>{children}</SetHasDraftContext>
+            </IsInSheetContext>
+          </View>
         </BottomSheetScrollView>
       </BottomSheet>
     </Animated.View>

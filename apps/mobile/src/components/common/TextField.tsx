@@ -58,6 +58,7 @@ export function TextField({
         {icon && <Icon name={icon} size={18} colour={colours.textSecondary} />}
         <Input
           accessibilityLabel={label}
+          accessibilityHint={error}
           placeholderTextColor={colours.textSecondary}
           selectionColor={colours.primary}
           keyboardAppearance={isDark ? 'dark' : 'light'}
