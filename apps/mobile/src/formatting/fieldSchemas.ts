@@ -23,7 +23,7 @@ export function buildNumberField(
   range: Range,
   { unit, isInteger }: NumberFieldOptions = {},
 ): z.ZodType<number, string> {
-  const upperBound = unit ? `${range.max} ${unit}` : range.max;
+  const upperBound = unit ? `${range.max}\u00A0${unit}` : range.max;
   const message = `Enter a ${isInteger ? 'whole number' : 'number'} from ${range.min} to ${upperBound}.`;
 
   return z.string().transform((text, context) => {

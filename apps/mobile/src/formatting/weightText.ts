@@ -13,7 +13,7 @@ const AVERAGE_DAYS_PER_YEAR = 365.25;
 const MAX_DURATION_IN_DAYS = 55;
 
 export function formatWeight(kg: number, { formatNumber }: Formatter): string {
-  return `${formatNumber(kg, 2, 1)} kg`;
+  return `${formatNumber(kg, 2, 1)}\u00A0kg`;
 }
 
 /** Returns "+0.4 kg", "−2.4 kg" or "No change". */

@@ -101,7 +101,7 @@ describe('the weight chart', () => {
     await tapChart(/^Weight chart/, 330);
 
     expect(await findChart(/^Weight chart/)).toHaveAccessibilityValue({
-      text: '82.4 kg · 20 Oct 2026',
+      text: '82.4\u00A0kg · 20 Oct 2026',
     });
   });
 

@@ -7,7 +7,7 @@ import { formatKcal } from '../../formatting/foodText';
 import { useIsCompact } from '../../hooks/ui/useIsCompact';
 import { useFormatter } from '../../hooks/useFormatter';
 import { RADIUS, SPACING } from '../../theme';
-import { MACRO_COLOURS } from '../../theme/macroColours';
+import { MACRO_COLOURS_ON_GRADIENT } from '../../theme/macroColours';
 import { AppText, GradientCard } from '../common';
 
 const MACROS = [
@@ -48,7 +48,10 @@ export function TargetCard({ target }: { target: NutritionTarget }): ReactElemen
             key={key}
             style={[
               styles.segment,
-              { flex: getMacroEnergyFraction(target, key), backgroundColor: MACRO_COLOURS[key] },
+              {
+                flex: getMacroEnergyFraction(target, key),
+                backgroundColor: MACRO_COLOURS_ON_GRADIENT[key],
+              },
             ]}
           />
         ))}
@@ -61,10 +64,10 @@ export function TargetCard({ target }: { target: NutritionTarget }): ReactElemen
               key={key}
               accessible
               accessibilityLabel={`${name}, ${grams}`}
-              style={!isCompact && styles.macro}
+              style={isCompact ? styles.macroRow : styles.macro}
             >
               <View style={styles.macroName}>
-                <View style={[styles.dot, { backgroundColor: MACRO_COLOURS[key] }]} />
+                <View style={[styles.dot, { backgroundColor: MACRO_COLOURS_ON_GRADIENT[key] }]} />
                 <AppText variant="label" colour="onGradientSecondary">
                   {name}
                 </AppText>
@@ -88,6 +91,7 @@ const styles = StyleSheet.create({
   macros: { flexDirection: 'row', gap: SPACING.sm },
   stacked: { flexDirection: 'column' },
   macro: { flex: 1 },
+  macroRow: { flexDirection: 'row', justifyContent: 'space-between' },
   macroName: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm - 2 },
   dot: { width: 9, height: 9, borderRadius: RADIUS.round },
 });

@@ -36,7 +36,7 @@ export function StaleListBanner({ list }: { list: ChallengeList }): ReactElement
 
 export function ChallengeSkeletons({ rowCount }: { rowCount: number }): ReactElement {
   return (
-    <View style={styles.skeletons}>
+    <View accessible aria-busy accessibilityLabel="Loading challenges" style={styles.skeletons}>
       {Array.from({ length: rowCount }, (_, index) => (
         <Skeleton key={index} height={ROW_HEIGHT} />
       ))}

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ChartSelection } from '../../hooks/charts/useChartSelection';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { useIsCompact } from '../../hooks/ui/useIsCompact';
 import { SPACING } from '../../theme';
 import { AppText, IconButton } from '../common';
 
@@ -19,9 +21,12 @@ export function ChartReadout({
   itemName,
   selection,
 }: ChartReadoutProps): ReactElement {
+  const isCompact = useIsCompact();
+  useAnnouncement(selection.isUserSelected ? `${title}, ${detail}` : undefined);
+
   return (
     <View style={styles.row}>
-      <View style={styles.texts}>
+      <View style={isCompact ? styles.fullWidthTexts : styles.texts}>
         <AppText variant="label" weight="bold">
           {title}
         </AppText>
@@ -50,9 +55,12 @@ export function ChartReadout({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     marginVertical: -SPACING.sm + 2,
     marginRight: -SPACING.md,
   },
   texts: { flex: 1 },
+  fullWidthTexts: { width: '100%' },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, RADIUS, SPACING } from '../../theme';
+import { useIsCompact } from '../../hooks/ui/useIsCompact';
+import { applyOpacity, createThemedStyles, RADIUS, SPACING, useTheme } from '../../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -18,6 +19,10 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const { isDark } = useTheme();
+  const isCompact = useIsCompact();
+  const selectedStyle = isDark ? styles.selectedOnDark : styles.selected;
+
   return (
     <View role="radiogroup" accessibilityLabel={accessibilityLabel} style={styles.track}>
       {options.map((option) => {
@@ -30,7 +35,11 @@ export function SegmentedControl<Value>({
             accessibilityLabel={option.title}
             hitSlop={{ top: 3, bottom: 3 }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              isCompact ? styles.wrapping : styles.equalWidth,
+              isSelected && selectedStyle,
+            ]}
           >
             <AppText
               variant="label"
@@ -50,16 +59,19 @@ export function SegmentedControl<Value>({
 const useStyles = createThemedStyles((colours) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: 3,
     borderRadius: RADIUS.control,
     backgroundColor: colours.surfaceMuted,
   },
   segment: {
-    flex: 1,
     minHeight: 38,
     justifyContent: 'center',
     padding: SPACING.xs,
     borderRadius: RADIUS.control - 3,
   },
+  equalWidth: { flex: 1 },
+  wrapping: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACING.xxl },
+  selectedOnDark: { backgroundColor: applyOpacity(colours.text, 0.16) },
   selected: { backgroundColor: colours.surface, boxShadow: `0 1px 3px ${colours.shadow}` },
 }));

@@ -16,15 +16,18 @@ interface StatTileProps {
 }
 
 export function StatTile({ icon, iconColour, label, value }: StatTileProps): ReactElement {
+  const isCompact = useIsCompact();
   return (
     <Card accessible accessibilityLabel={`${label}, ${value ?? 'loading'}`} style={styles.tile}>
-      <Icon name={icon} size={18} colour={iconColour} />
-      <View style={styles.value}>
-        {value === undefined ? (
-          <Skeleton height={22} width={44} radius={6} />
-        ) : (
-          <AppText variant="subtitle">{value}</AppText>
-        )}
+      <View style={isCompact ? styles.inlineHeadline : styles.headline}>
+        <Icon name={icon} size={isCompact ? 26 : 18} colour={iconColour} />
+        <View style={styles.value}>
+          {value === undefined ? (
+            <Skeleton height={22} width={44} radius={6} />
+          ) : (
+            <AppText variant="subtitle">{value}</AppText>
+          )}
+        </View>
       </View>
       <AppText variant="caption" colour="textSecondary">
         {label}
@@ -41,6 +44,15 @@ export function TileRow({ children }: PropsWithChildren): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
   stacked: { flexDirection: 'column' },
-  tile: { flexGrow: 1, flexShrink: 1, width: '100%', gap: 0, padding: SPACING.md + 1 },
-  value: { minHeight: 28, justifyContent: 'center', marginTop: SPACING.xs },
+  tile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    width: '100%',
+    gap: 0,
+    padding: SPACING.md + 1,
+    paddingRight: 2,
+  },
+  headline: { gap: SPACING.xs },
+  inlineHeadline: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  value: { minHeight: 28, justifyContent: 'center' },
 });

@@ -1,13 +1,18 @@
 import type { LocalDate } from '@moonlap/domain';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useIsPremium } from '../../hooks/data/useIsPremium';
 import { useToday } from '../../hooks/data/useToday';
+import { useIsCompact } from '../../hooks/ui/useIsCompact';
 import { useOverlays } from '../../hooks/ui/useOverlays';
 import { Banner, Button, Screen, StackHeader } from '../common';
 import { DayLog } from './DayLog';
 import { DaySwitcher } from './DaySwitcher';
 import { RecentFoods } from './RecentFoods';
 import { TotalsCard } from './TotalsCard';
+
+/** In a lower window, the totals would push a scan's result out of view. */
+const MIN_REGULAR_HEIGHT = 700;
 
 interface FoodDiaryProps {
   /** A scan holds the diary on today, where its result will be added. */
@@ -18,10 +23,13 @@ interface FoodDiaryProps {
 export function FoodDiary({ hasScan, children }: PropsWithChildren<FoodDiaryProps>): ReactElement {
   const today = useToday();
   const isPremium = useIsPremium();
+  const isCompact = useIsCompact();
+  const { height } = useWindowDimensions();
   // Null follows today across midnight.
   const [earlierDate, setEarlierDate] = useState<LocalDate | null>(null);
   const date = hasScan ? today : (earlierDate ?? today);
   const isToday = date === today;
+  const isScanFirst = hasScan && (isCompact || height < MIN_REGULAR_HEIGHT);
 
   function changeDate(nextDate: LocalDate): void {
     setEarlierDate(nextDate < today ? nextDate : null);
@@ -30,8 +38,9 @@ export function FoodDiary({ hasScan, children }: PropsWithChildren<FoodDiaryProp
   return (
     <Screen header={<StackHeader title="Food" />}>
       {!hasScan && <DaySwitcher date={date} onChange={changeDate} />}
-      <TotalsCard date={date} />
+      {!isScanFirst && <TotalsCard date={date} />}
       {isToday && children}
+      {isScanFirst && <TotalsCard date={date} />}
       {isToday && !hasScan && (isPremium ? <RecentFoods /> : <LapseBanner />)}
       <DayLog date={date} />
       {!isToday && (

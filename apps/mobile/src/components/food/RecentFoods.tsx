@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatKcal } from '../../formatting/foodText';
 import { useFoodActions } from '../../hooks/food/useFoodActions';
 import { useRecentFoods } from '../../hooks/food/useFoodLog';
+import { useIsCompact } from '../../hooks/ui/useIsCompact';
 import { useFormatter } from '../../hooks/useFormatter';
 import { RADIUS, SPACING } from '../../theme';
 import { AppText, IconBadge, SectionHeader, TouchableCard } from '../common';
@@ -10,6 +11,7 @@ import { AppText, IconBadge, SectionHeader, TouchableCard } from '../common';
 /** Foods of the last 30 days. A tap adds one to today, without the network. */
 export function RecentFoods(): ReactElement | null {
   const formatter = useFormatter();
+  const isCompact = useIsCompact();
   const entries = useRecentFoods();
   const { repeatEntry } = useFoodActions();
   if (entries.length === 0) {
@@ -35,7 +37,7 @@ export function RecentFoods(): ReactElement | null {
               key={entry.id}
               accessibilityLabel={[`Add ${entry.name} again`, ...amounts].join(', ')}
               onPress={() => repeatEntry(entry)}
-              style={styles.food}
+              style={[styles.food, isCompact && styles.wideFood]}
             >
               <IconBadge icon="add" size={32} />
               <View style={styles.texts}>
@@ -66,5 +68,6 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.lg - 2,
     borderRadius: RADIUS.control + 2,
   },
+  wideFood: { maxWidth: 340 },
   texts: { flexShrink: 1 },
 });

@@ -5,6 +5,7 @@ import { describeError } from '../../formatting/errorText';
 import { useIsOnline } from '../../hooks/data/useIsOnline';
 import type { ScanInput } from '../../hooks/food/requestScan';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { useIsCompact } from '../../hooks/ui/useIsCompact';
 import { useOverlays } from '../../hooks/ui/useOverlays';
 import { SPACING } from '../../theme';
 import { AppText, Button, IconBadge, type IconName } from '../common';
@@ -71,6 +72,7 @@ export function ScanFailure({
   onDiscard,
 }: ScanFailureProps): ReactElement {
   const isOnline = useIsOnline();
+  const isCompact = useIsCompact();
   const { showPaywall } = useOverlays();
   const { icon, title, message, remedy } = explainFailure(error, input.source);
   useAnnouncement(`${title}. ${message}`);
@@ -85,7 +87,7 @@ export function ScanFailure({
   return (
     <ScanCard input={input} onDiscard={onDiscard}>
       <View style={styles.summary}>
-        <IconBadge icon={icon} />
+        {!isCompact && <IconBadge icon={icon} />}
         <View style={styles.texts}>
           <AppText role="heading" weight="bold">
             {title}

@@ -92,20 +92,22 @@ function ActivityLegend(): ReactElement {
   const levelColours = getActivityColours(useTheme().colours);
   return (
     <View aria-hidden style={styles.legend}>
-      <AppText variant="caption" colour="textSecondary" style={styles.hint}>
+      <AppText variant="caption" colour="textSecondary">
         Tap a day
       </AppText>
-      <AppText variant="caption" colour="textSecondary">
-        None
-      </AppText>
-      <View style={styles.swatches}>
-        {ACTIVITY_LEVELS.map((level) => (
-          <View key={level} style={[styles.swatch, { backgroundColor: levelColours[level] }]} />
-        ))}
+      <View style={styles.scale}>
+        <AppText variant="caption" colour="textSecondary">
+          None
+        </AppText>
+        <View style={styles.swatches}>
+          {ACTIVITY_LEVELS.map((level) => (
+            <View key={level} style={[styles.swatch, { backgroundColor: levelColours[level] }]} />
+          ))}
+        </View>
+        <AppText variant="caption" colour="textSecondary">
+          Perfect
+        </AppText>
       </View>
-      <AppText variant="caption" colour="textSecondary">
-        Perfect
-      </AppText>
     </View>
   );
 }
@@ -116,10 +118,10 @@ const styles = StyleSheet.create({
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.sm - 2,
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
   },
-  hint: { flexGrow: 1 },
+  scale: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm - 2 },
   swatches: { flexDirection: 'row', gap: 2 },
   swatch: { width: 10, height: 10, borderRadius: 3 },
 });

@@ -2,6 +2,7 @@ import type { HabitStreak, StreakRanking } from '@moonlap/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCompact } from '../../hooks/ui/useIsCompact';
 import { useFormatter } from '../../hooks/useFormatter';
 import { MIN_TARGET_SIZE, SPACING } from '../../theme';
 import {
@@ -52,6 +53,7 @@ function StreakRow({
 }): ReactElement {
   const navigation = useNavigation();
   const { formatCount } = useFormatter();
+  const isCompact = useIsCompact();
   const lengthText = formatCount(currentStreak, 'day');
 
   return (
@@ -62,8 +64,8 @@ function StreakRow({
     >
       <EmojiBadge emoji={habit.icon} colour={habit.colour} size={36} />
       <View style={styles.progress}>
-        <View style={styles.texts}>
-          <AppText variant="label" weight="bold" numberOfLines={2} style={styles.name}>
+        <View style={!isCompact && styles.texts}>
+          <AppText variant="label" weight="bold" style={!isCompact && styles.name}>
             {habit.name}
           </AppText>
           <AppText variant="label" colour="textSecondary">

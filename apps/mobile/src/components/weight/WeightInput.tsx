@@ -48,6 +48,7 @@ export function WeightInput({ value, error, onChange }: WeightInputProps): React
         unit="kg"
         keyboardType="decimal-pad"
         selectTextOnFocus
+        maxFontSizeMultiplier={1.3}
         value={value}
         error={error}
         onChangeText={onChange}
