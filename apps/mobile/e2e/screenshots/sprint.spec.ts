@@ -39,8 +39,13 @@ test('before the start', async ({ page, openScene }) => {
 
 test('the action days, and quitting', async ({ page, openScene }) => {
   await openScene({ plan: 'premium', ...habitRecords, ...sprintRecords });
-  await page.getByRole('checkbox', { name: /Guitar practice/ }).click();
+  const checkCircle = page.getByRole('checkbox', { name: /Guitar practice/ });
+  await checkCircle.click();
   await captureScreen(page, 'sprint-today-offer');
+
+  // The offer can expire during the capture, so a new check-in repeats it.
+  await checkCircle.click();
+  await checkCircle.click();
 
   await pressButton(page, 'Log time');
   await captureScreen(page, 'sprint-log-time');
@@ -92,7 +97,7 @@ test('reflection and finishing', async ({ page, openScene }) => {
 
   await pressButton(page, /^Open reflection/);
   await page.getByLabel('What will you change?').fill('Run before work, not after. '.repeat(180));
-  await page.getByText(/^Saved as you type/).scrollIntoViewIfNeeded();
+  await page.getByText(/^Shorten the long answer/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'sprint-reflection-too-long');
 
   await page.getByLabel('What will you change?').fill('Run before work, not after.');

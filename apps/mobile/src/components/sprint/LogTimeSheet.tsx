@@ -2,7 +2,7 @@ import type { EnergyLog, Sphere, Sprint } from '@moonlap/api-client';
 import { getLatestActionDate, SPHERE_NAMES, type LocalDate } from '@moonlap/domain';
 import { useState, type ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { useToday } from '../../hooks/data/useToday';
 import { useEnergyLogActions } from '../../hooks/sprint/useEnergyLogActions';
 import { MINUTES_FIELD, useEnergyLogForm } from '../../hooks/sprint/useEnergyLogForm';
@@ -115,16 +115,11 @@ function DayButton({ sprint, value, onChange }: DayButtonProps): ReactElement {
   const maxDate = getLatestActionDate(sprint, useToday());
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  function openPicker(): void {
-    Keyboard.dismiss();
-    setIsPickerOpen(true);
-  }
-
   return (
     <>
       <Touchable
         accessibilityLabel={`Change the day, ${formatDay(value)}`}
-        onPress={openPicker}
+        onPress={() => setIsPickerOpen(true)}
         style={styles.dayButton}
       >
         <AppText variant="label" weight="semiBold">

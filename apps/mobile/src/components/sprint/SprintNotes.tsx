@@ -1,7 +1,7 @@
 import type { Sprint } from '@moonlap/api-client';
 import { getSprintDayNumber, listSprintNotes } from '@moonlap/domain';
 import { useMemo, useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useRecords } from '../../hooks/data/useRecords';
 import { useToday } from '../../hooks/data/useToday';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -27,11 +27,6 @@ export function SprintNotes({ sprint }: { sprint: Sprint }): ReactElement | null
     return null;
   }
 
-  function openNotes(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
     <>
       <ListGroup>
@@ -39,7 +34,7 @@ export function SprintNotes({ sprint }: { sprint: Sprint }): ReactElement | null
           icon="document-text-outline"
           title="Read your notes"
           value={formatCount(entries.length, 'note')}
-          onPress={openNotes}
+          onPress={() => setIsOpen(true)}
         />
       </ListGroup>
       {isOpen && (

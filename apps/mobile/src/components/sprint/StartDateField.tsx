@@ -6,7 +6,6 @@ import {
   type LocalDate,
 } from '@moonlap/domain';
 import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 import { useToday } from '../../hooks/data/useToday';
 import { useSprintFormatter } from '../../hooks/sprint/useSprintFormatter';
 import { DateTimeSheet, FieldError, ListGroup, ListRow } from '../common';
@@ -28,11 +27,6 @@ export function StartDateField({ value, error, onChange }: StartDateFieldProps):
       ? `Today will be day ${dayNumber}`
       : `Reflection from ${formatDate(reflectionDate, 'shortDayMonth')}`;
 
-  function openPicker(): void {
-    Keyboard.dismiss();
-    setIsPickerOpen(true);
-  }
-
   return (
     <>
       <ListGroup>
@@ -41,7 +35,7 @@ export function StartDateField({ value, error, onChange }: StartDateFieldProps):
           title="Starts"
           subtitle={subtitle}
           value={formatDay(value)}
-          onPress={openPicker}
+          onPress={() => setIsPickerOpen(true)}
         />
       </ListGroup>
       <FieldError message={error} />
