@@ -34,8 +34,12 @@ export const accountRoutes: Routes = {
     if (!planId || Number.isNaN(Date.parse(expiry))) {
       throw new HttpError('invalid_purchase', 'receipt must be "fake:<planId>:<ISO expiry>"');
     }
-    setPremiumUntil(account, expiry, getNow(state));
-    account.planId = planId;
+    const hasLongerGrant =
+      account.planId === null && Date.parse(account.premiumUntil ?? '') > Date.parse(expiry);
+    if (!hasLongerGrant) {
+      setPremiumUntil(account, expiry, getNow(state));
+      account.planId = planId;
+    }
     return buildUser(state, account);
   }),
 

@@ -47,6 +47,15 @@ export function describeAccountContract(context: ContractContext): void {
       expect(user.isPremium).toBe(false);
     });
 
+    it("keeps an operator's grant that outlasts a receipt", async () => {
+      const { api, email } = await context.createUser();
+      await context.setPremium(email, PREMIUM_UNTIL);
+
+      const user = await api.verifyPurchase({ receipt: `fake:monthly:${addMinutes(NOW, -1)}` });
+
+      expect(user.premiumUntil).toBe(PREMIUM_UNTIL);
+    });
+
     it('lapses when premiumUntil passes', async () => {
       const { api, email } = await context.createUser();
       await context.setPremium(email, addMinutes(NOW, 30));
