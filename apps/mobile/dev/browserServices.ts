@@ -19,8 +19,11 @@ function prepareBrowser(): void {
   followBrowserFontScale();
   // The bottom sheet's text input calls a method that react-native-web has under its older name.
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
-  // A text field draws its own focus border.
-  document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: none }</style>');
+  // A text field draws its own focus border, and the stack navigator leaves a fixed height behind.
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    '<style>input, textarea { outline: none } html body { height: 100% }</style>',
+  );
 }
 
 export function createBrowserServices(apiUrl: string): AppServices {
