@@ -17,7 +17,7 @@ export class ApiError extends Error {
   }
 }
 
-export function hasErrorCode(error: unknown, code: ApiErrorCode): error is ApiError {
+export function hasErrorCode(error: unknown, code: ApiErrorCode): boolean {
   return error instanceof ApiError && error.code === code;
 }
 

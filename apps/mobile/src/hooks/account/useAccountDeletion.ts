@@ -1,3 +1,4 @@
+import { hasErrorCode, type ApiClient } from '@moonlap/api-client';
 import { useState } from 'react';
 import { describeError } from '../../formatting/errorText';
 import { useAccount } from '../data/useAccount';
@@ -23,6 +24,25 @@ function buildDeletionDialog(email: string, hasStoreSubscription: boolean): Dial
   };
 }
 
+/** After a lost response, a token that no longer works shows that the deletion went through. */
+async function deleteServerAccount(api: ApiClient): Promise<void> {
+  try {
+    await api.deleteAccount();
+  } catch (error) {
+    const isUnanswered = hasErrorCode(error, 'network_error') || hasErrorCode(error, 'timeout');
+    if (!isUnanswered || !(await isTokenRefused(api))) {
+      throw error;
+    }
+  }
+}
+
+function isTokenRefused(api: ApiClient): Promise<boolean> {
+  return api.getAccount().then(
+    () => false,
+    (error: unknown) => hasErrorCode(error, 'unauthorized'),
+  );
+}
+
 /** `requestDeletion` asks first. The phone is cleared only after the server has confirmed. */
 export function useAccountDeletion(): { requestDeletion(): Promise<void>; isDeleting: boolean } {
   const { api } = useAccount();
@@ -41,7 +61,7 @@ export function useAccountDeletion(): { requestDeletion(): Promise<void>; isDele
     }
     setIsDeleting(true);
     try {
-      await api.deleteAccount();
+      await deleteServerAccount(api);
       await clearAccount();
     } catch (error) {
       setIsDeleting(false);

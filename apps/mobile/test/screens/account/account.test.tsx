@@ -140,6 +140,15 @@ describe('deleting the account', () => {
     expect(app.services.notifier.getPending()).toEqual([]);
   });
 
+  it('clears the phone when the response is lost', async () => {
+    const app = await renderApp({ habits: [buildHabit()] });
+    app.server.failRequests('DELETE /account', 'lost_response');
+
+    await confirmDeletion(app.user);
+
+    expect(getStoredText(app)).not.toMatch(/accounts\/|Read|example\.com/);
+  });
+
   it('confirms the deletion on the sign-in screen', async () => {
     const { user } = await renderApp();
 
