@@ -85,5 +85,5 @@ it('keeps earlier days readable after a lapse', async () => {
   await pressButton(user, 'Previous day');
 
   expect(screen.getByLabelText(/^Soup, 210 kcal/)).toBeOnTheScreen();
-  expect(screen.queryByLabelText(EGG_ROW)).toBeNull();
+  expect(screen.queryByLabelText(EGG_ROW)).not.toBeOnTheScreen();
 });

@@ -34,7 +34,11 @@ function Dialog({
       style={[StyleSheet.absoluteFill, styles.backdrop]}
     >
       <View style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.texts} alwaysBounceVertical={false}>
+        <ScrollView
+          style={styles.scroll}
+          contentContainerStyle={styles.texts}
+          alwaysBounceVertical={false}
+        >
           <AppText role="heading" variant="subtitle">
             {title}
           </AppText>
@@ -69,5 +73,6 @@ const useStyles = createThemedStyles((colours) => ({
     borderRadius: RADIUS.sheet,
     backgroundColor: colours.surface,
   },
+  scroll: { flexGrow: 0 },
   texts: { gap: SPACING.sm, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
 }));

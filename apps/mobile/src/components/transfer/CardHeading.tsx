@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCompact } from '../../hooks/ui/useIsCompact';
 import { SPACING } from '../../theme';
 import { AppText, IconBadge, type IconName } from '../common';
 
@@ -10,9 +11,10 @@ interface CardHeadingProps {
 }
 
 export function CardHeading({ icon, title, description }: CardHeadingProps): ReactElement {
+  const isCompact = useIsCompact();
   return (
     <View style={styles.row}>
-      <IconBadge icon={icon} />
+      {!isCompact && <IconBadge icon={icon} />}
       <View style={styles.texts}>
         <AppText role="heading" variant="heading">
           {title}

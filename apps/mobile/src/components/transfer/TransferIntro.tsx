@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCompact } from '../../hooks/ui/useIsCompact';
 import { FIXED_COLOURS, SPACING } from '../../theme';
 import { AppText, GradientCard, IconBadge } from '../common';
 
 export function TransferIntro(): ReactElement {
+  const isCompact = useIsCompact();
   return (
     <GradientCard style={styles.card}>
       <View style={styles.texts}>
@@ -14,7 +16,7 @@ export function TransferIntro(): ReactElement {
           Take it with you, or bring it in. Free on every plan, even offline.
         </AppText>
       </View>
-      <IconBadge icon="swap-vertical" colour={FIXED_COLOURS.onGradient} size={60} />
+      {!isCompact && <IconBadge icon="swap-vertical" colour={FIXED_COLOURS.onGradient} size={60} />}
     </GradientCard>
   );
 }
