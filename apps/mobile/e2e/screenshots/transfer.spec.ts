@@ -58,17 +58,19 @@ async function pickFile(page: Page, name: string, bytes: Uint8Array) {
  */
 async function holdProgress(page: Page, start: () => Promise<void>, capture: () => Promise<void>) {
   const hold = await page.evaluateHandle(() => {
+    const RENDER_TIME_MS = 20;
     const { setTimeout: setRealTimeout } = window;
     const getRealTime = performance.now.bind(performance);
     const heldCallbacks: (() => void)[] = [];
     const getPercent = () => Number(document.querySelector('[aria-valuemax="100"]')?.ariaValueNow);
     let extraTimeMs = 0;
-    // Shortens the task's time slices, so that it yields even on a fast machine.
-    performance.now = () => getRealTime() + (extraTimeMs += 10);
+    // Shortens the task's time slices, so that it yields even on a fast machine. A step of 5 ms or
+    // more would use up React's own time slice, and the bar would not render.
+    performance.now = () => getRealTime() + (extraTimeMs += 4);
     window.setTimeout = ((callback: () => void, delayMs: number) =>
       delayMs === 0 && getPercent() >= 30
         ? heldCallbacks.push(callback)
-        : setRealTimeout(callback, delayMs)) as typeof setTimeout;
+        : setRealTimeout(callback, delayMs || RENDER_TIME_MS)) as typeof setTimeout;
     return {
       heldCallbacks,
       restoreTime: () => (performance.now = getRealTime),
