@@ -17,6 +17,9 @@ import { CheckCircle } from './CheckCircle';
 import { NoteSheet } from './NoteSheet';
 import { WeekDots } from './WeekDots';
 
+/** A screen reader's alternative to the long press. */
+const BREAK_ACTIONS = [{ name: 'takeBreak', label: 'Take a break' }];
+
 interface HabitRowProps {
   habit: Habit;
   isReadOnly: boolean;
@@ -52,6 +55,8 @@ export const HabitRow = memo(function HabitRow({ habit, isReadOnly }: HabitRowPr
         accessibilityLabel={`Open ${habit.name}`}
         onPress={() => navigation.navigate('HabitDetail', { habitId: habit.id })}
         onLongPress={isReadOnly ? undefined : () => setIsBreakOpen(true)}
+        accessibilityActions={isReadOnly ? undefined : BREAK_ACTIONS}
+        onAccessibilityAction={() => setIsBreakOpen(true)}
         style={styles.summary}
       >
         <EmojiBadge emoji={habit.icon} colour={habit.colour} />
@@ -71,7 +76,6 @@ export const HabitRow = memo(function HabitRow({ habit, isReadOnly }: HabitRowPr
       {isDone && (
         <Touchable
           accessibilityLabel={`${hasNote ? 'Edit the' : 'Add a'} note for ${habit.name}`}
-          hitSlop={{ left: 10 }}
           onPress={() => setNoteDate(today)}
           style={styles.noteButton}
         >
@@ -124,7 +128,8 @@ const styles = StyleSheet.create({
   streak: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 2 },
   streakText: { flexShrink: 1 },
   noteButton: {
-    width: 34,
+    width: MIN_TARGET_SIZE,
+    marginLeft: -10,
     height: MIN_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',

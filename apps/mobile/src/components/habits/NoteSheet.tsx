@@ -54,7 +54,7 @@ function NoteForm({ habit, date, onClose }: NoteSheetProps): ReactElement {
         label="Note"
         isLabelHidden
         multiline
-        numberOfLines={5}
+        autoFocus={!note}
         placeholder="How did it go?"
         maxGraphemes={INPUT_LIMITS.noteText.max}
       />

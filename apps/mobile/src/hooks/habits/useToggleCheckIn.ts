@@ -11,6 +11,7 @@ import {
   moveStartForUndo,
   type LocalDate,
 } from '@moonlap/domain';
+import { AccessibilityInfo } from 'react-native';
 import { useGetToday } from '../data/useGetToday';
 import { useRecordStore } from '../data/useRecordStore';
 import { useOverlays } from '../ui/useOverlays';
@@ -96,6 +97,7 @@ export function useToggleCheckIn(): (habit: Habit, date?: LocalDate) => Promise<
     if (date === today) {
       emitCheckIn(habit);
       if (isHabitDue(habit, today) && isDayComplete(today, readOnlyIds)) {
+        AccessibilityInfo.announceForAccessibility('Perfect day');
         setTimeout(showCelebration, CELEBRATION_DELAY_MS);
       }
     }

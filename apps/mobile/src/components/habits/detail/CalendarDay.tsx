@@ -13,6 +13,8 @@ import { applyOpacity, getTextFill, MIN_TARGET_SIZE, useTheme } from '../../../t
 import { AppText, Icon, Touchable } from '../../common';
 
 const DAY_SIZE = 36;
+/** A screen reader's alternative to the long press. */
+const NOTE_ACTIONS = [{ name: 'openNote', label: 'Open the note' }];
 const STATUS_NAMES: Record<HabitDayStatus, string> = {
   done: 'done',
   extra: 'done, not due',
@@ -84,6 +86,8 @@ export function CalendarDay({ date: dateData }: { date?: DateData }): ReactEleme
       disabled={date > month.today}
       onPress={() => month.onPressDay(date)}
       onLongPress={() => month.onLongPressDay(date)}
+      accessibilityActions={status === 'done' || status === 'extra' ? NOTE_ACTIONS : undefined}
+      onAccessibilityAction={() => month.onLongPressDay(date)}
       style={styles.day}
     >
       {isLinkedToPrevious && renderLink('previous')}

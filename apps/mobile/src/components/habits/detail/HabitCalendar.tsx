@@ -10,7 +10,7 @@ import { addMonths } from 'date-fns/addMonths';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 import { useCheckInDates } from '../../../hooks/data/useCheckInDates';
 import { useIsHistoryLoaded } from '../../../hooks/data/useIsHistoryLoaded';
@@ -58,6 +58,12 @@ export function HabitCalendar({ habit, noteDates, onOpenNote }: HabitCalendarPro
     onLongPressDay: (date) => checkInDates.has(date) && onOpenNote(date),
   };
 
+  function changeMonth(monthCount: number): void {
+    setMonthOffset(monthOffset + monthCount);
+    const date = getLocalDate(addMonths(monthInstant, monthCount));
+    AccessibilityInfo.announceForAccessibility(formatDate(date, 'monthYear'));
+  }
+
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
@@ -65,7 +71,7 @@ export function HabitCalendar({ habit, noteDates, onOpenNote }: HabitCalendarPro
           icon="chevron-back"
           variant="plain"
           accessibilityLabel="Previous month"
-          onPress={() => setMonthOffset(monthOffset - 1)}
+          onPress={() => changeMonth(-1)}
         />
         <AppText role="heading" variant="heading" align="center" style={styles.column}>
           {formatDate(startDate, 'monthYear')}
@@ -75,7 +81,7 @@ export function HabitCalendar({ habit, noteDates, onOpenNote }: HabitCalendarPro
           variant="plain"
           accessibilityLabel="Next month"
           isDisabled={!hasLaterDays}
-          onPress={() => setMonthOffset(monthOffset + 1)}
+          onPress={() => changeMonth(1)}
         />
       </View>
       <View aria-hidden style={styles.row}>
