@@ -1,9 +1,23 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { getTextLength } from '@moonlap/domain';
 import { useContext, useState, type ReactElement, type Ref } from 'react';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 import { useIsCompact } from '../../hooks/ui/useIsCompact';
-import { createThemedStyles, RADIUS, SPACING, TEXT_STYLES, useTheme } from '../../theme';
+import {
+  applyOpacity,
+  createThemedStyles,
+  RADIUS,
+  SPACING,
+  TEXT_STYLES,
+  useTheme,
+} from '../../theme';
 import { AppText } from './AppText';
 import { FieldError, FieldLabel } from './FieldLabel';
 import { Icon, type IconName } from './Icon';
@@ -60,7 +74,12 @@ export function TextField({
           accessibilityLabel={label}
           accessibilityHint={error}
           placeholderTextColor={colours.textSecondary}
-          selectionColor={colours.primary}
+          // iOS lightens the highlight itself. Android would cover the selected text with it.
+          selectionColor={
+            Platform.OS === 'android' ? applyOpacity(colours.primary, 0.3) : colours.primary
+          }
+          cursorColor={colours.primary}
+          selectionHandleColor={colours.primary}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={2}
           {...inputProps}
