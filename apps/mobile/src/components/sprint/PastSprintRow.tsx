@@ -1,14 +1,18 @@
 import type { Sprint } from '@moonlap/api-client';
 import { SPRINT_TOTAL_HOURS, sumLoggedMinutes } from '@moonlap/domain';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSprintEnergy } from '../../hooks/sprint/useSprintEnergy';
 import { useSprintFormatter } from '../../hooks/sprint/useSprintFormatter';
 import { SPACING, SPHERE_COLOURS, useTheme } from '../../theme';
 import { AppText, Icon, ProgressBar, Skeleton, TouchableCard } from '../common';
 
-export function PastSprintRow({ sprint }: { sprint: Sprint }): ReactElement {
+export const PastSprintRow = memo(function PastSprintRow({
+  sprint,
+}: {
+  sprint: Sprint;
+}): ReactElement {
   const navigation = useNavigation();
   const { colours } = useTheme();
   const { energies, isLoading } = useSprintEnergy(sprint);
@@ -44,7 +48,7 @@ export function PastSprintRow({ sprint }: { sprint: Sprint }): ReactElement {
       </View>
     </TouchableCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },

@@ -17,7 +17,8 @@ export function PastSprintsScreen({ navigation }: RootScreenProps<'PastSprints'>
       <FlatList
         data={listPastSprints(useRecords('sprints'))}
         renderItem={({ item }) => <PastSprintRow sprint={item} />}
-        windowSize={5}
+        initialNumToRender={8}
+        windowSize={3}
         contentContainerStyle={useScreenContentStyle()}
         ListEmptyComponent={
           <EmptyState
