@@ -6,7 +6,7 @@ import {
 } from '../../../../packages/domain/test/builders/habits';
 import { buildSprint } from '../../../../packages/domain/test/builders/sprints';
 import { buildWaterSettings } from '../../../../packages/domain/test/builders/water';
-import { openTab, pressButton } from '../support/actions';
+import { fillField, openTab, pressButton } from '../support/actions';
 import { advanceTime, renderApp } from '../support/renderApp';
 
 const habit = buildHabit({ reminderTime: '21:00' });
@@ -106,6 +106,23 @@ describe('a press on a reminder', () => {
     await emitEventAt(services, 'pressed', localTime);
 
     expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+  });
+
+  it('waits until the draft in an open sheet is saved', async () => {
+    const checkIns = [buildCheckIn({ habitId: habit.id, date: '2027-01-13' })];
+    const { user, services, getSyncedRecords } = await renderApp({
+      habits: [habit],
+      checkIns,
+      waterSettings,
+    });
+    await pressButton(user, 'Add a note for Read');
+    await fillField(user, 'Note', 'Two chapters');
+
+    await emitEventAt(services, 'pressed', '2027-01-13T13:00:00');
+    await pressButton(user, 'Save note');
+
+    expect(await screen.findByRole('heading', { name: 'Water' })).toBeOnTheScreen();
+    expect(await getSyncedRecords('checkInNotes')).toMatchObject([{ text: 'Two chapters' }]);
   });
 
   it('opens its screen when it launches the app', async () => {

@@ -30,7 +30,19 @@ const SetHasDraftContext = createContext<(hasDraft: boolean) => void>(() => unde
 /** Called by a form inside a sheet: while `hasDraft` is true, dismissing the sheet asks first. */
 export function useSheetDraftGuard(hasDraft: boolean): void {
   const setHasDraft = useContext(SetHasDraftContext);
-  useEffect(() => setHasDraft(hasDraft), [hasDraft, setHasDraft]);
+  const store = useOverlayStore();
+
+  useEffect(() => {
+    if (!hasDraft) {
+      return;
+    }
+    setHasDraft(true);
+    store.setState(({ draftSheetCount }) => ({ draftSheetCount: draftSheetCount + 1 }));
+    return () => {
+      setHasDraft(false);
+      store.setState(({ draftSheetCount }) => ({ draftSheetCount: draftSheetCount - 1 }));
+    };
+  }, [hasDraft, setHasDraft, store]);
 }
 
 interface SheetProps {

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import type { ReminderIntent } from '../../reminders/handlePress';
 import { useGetToday } from '../data/useGetToday';
 import { useRecordStore } from '../data/useRecordStore';
+import { useOverlayState } from '../ui/overlayStore';
 import { useExplainRefusal } from './useExplainRefusal';
 import { useReminderController } from './useReminderController';
 
@@ -16,6 +17,8 @@ export function useReminderIntents(): void {
   const getToday = useGetToday();
   const explainRefusal = useExplainRefusal();
   const pendingIntent = useStore(controller.state, (state) => state.intent);
+  // Opening another screen closes a sheet, so the intent waits for its draft to be saved or discarded.
+  const hasSheetDraft = useOverlayState((state) => state.draftSheetCount > 0);
 
   /** Stays on the current screen if the record was deleted since the reminder was delivered. */
   function openSubject(subject: ReminderSubject): void {
@@ -41,8 +44,8 @@ export function useReminderIntents(): void {
   });
 
   useEffect(() => {
-    if (pendingIntent) {
+    if (pendingIntent && !hasSheetDraft) {
       handleIntent(pendingIntent);
     }
-  }, [pendingIntent]);
+  }, [pendingIntent, hasSheetDraft]);
 }

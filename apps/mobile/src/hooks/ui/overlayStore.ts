@@ -25,6 +25,8 @@ export interface OverlayState {
   /** Changes for each celebration; null while none plays. */
   celebrationKey: number | null;
   openSheetCount: number;
+  /** The open sheets that hold unsaved input. */
+  draftSheetCount: number;
 }
 
 const INITIAL_OVERLAY_STATE: OverlayState = {
@@ -33,6 +35,7 @@ const INITIAL_OVERLAY_STATE: OverlayState = {
   paywall: null,
   celebrationKey: null,
   openSheetCount: 0,
+  draftSheetCount: 0,
 };
 
 export function createOverlayStore(): StoreApi<OverlayState> {
