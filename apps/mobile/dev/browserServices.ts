@@ -48,7 +48,10 @@ export function createBrowserServices(apiUrl: string): AppServices {
     locale: browserLocale,
     notifier: createBrowserNotifier({ permission: notificationPermission }),
     passkeys: browserPasskeys,
-    systemSettings: { openSettings: async () => window.alert('A phone would open its settings.') },
+    systemSettings: {
+      openSettings: async () => window.alert('A phone would open its settings.'),
+      isScreenReaderEnabled: async () => false,
+    },
   };
 
   if (session) {

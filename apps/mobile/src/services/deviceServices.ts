@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create as createHttpClient } from 'axios';
 import { randomUUID } from 'expo-crypto';
-import { openSettings } from 'expo-linking';
 import { deviceAppLifecycle } from './appLifecycle/deviceAppLifecycle';
 import type { AppServices } from './appServices';
 import { deviceAppearance } from './appearance/deviceAppearance';
@@ -18,6 +17,7 @@ import { deviceKeepAwake } from './keepAwake/deviceKeepAwake';
 import { deviceLocale } from './locale/deviceLocale';
 import { createNotifeeNotifier } from './notifier/notifeeNotifier';
 import { devicePasskeys } from './passkeys/devicePasskeys';
+import { deviceSystemSettings } from './systemSettings/deviceSystemSettings';
 import { deviceTokenStorage } from './tokenStorage/deviceTokenStorage';
 
 export interface DeviceConfig {
@@ -45,7 +45,7 @@ export function createDeviceServices({ apiUrl, sentryDsn }: DeviceConfig): AppSe
     locale: deviceLocale,
     notifier: createNotifeeNotifier(),
     passkeys: devicePasskeys,
-    systemSettings: { openSettings },
+    systemSettings: deviceSystemSettings,
     tokenStorage: deviceTokenStorage,
   };
 }

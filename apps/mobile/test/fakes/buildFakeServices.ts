@@ -26,7 +26,10 @@ export function buildFakeServices(options: FakeCoreServicesOptions) {
     },
     notifier: createFakeNotifier(),
     passkeys: createFakePasskeys(),
-    systemSettings: { openSettings: jest.fn(async () => undefined) },
+    systemSettings: {
+      openSettings: jest.fn(async () => undefined),
+      isScreenReaderEnabled: jest.fn(async () => false),
+    },
   };
 }
 

@@ -10,7 +10,7 @@ import {
 } from '../../../../packages/domain/test/builders/habits';
 import { fillField, pickDateTime, pressButton, pressControl } from '../support/actions';
 import { findCheckbox, saveNewHabit, toggleHabit } from '../support/habitActions';
-import { renderApp } from '../support/renderApp';
+import { advanceTime, renderApp } from '../support/renderApp';
 
 const TODAY = '2027-01-13';
 const LAPSED_AT = '2027-01-10T00:00:00.000Z';
@@ -193,6 +193,21 @@ describe('the detail screen', () => {
 
     expect(await getSyncedRecords('habits')).toEqual([]);
     expect(await getSyncedRecords('checkIns')).toEqual([]);
+  });
+
+  it.each([
+    ['expires', false, 0],
+    ['lasts longer with a screen reader', true, 1],
+  ])('the offer to undo archiving %s', async (_name, hasScreenReader, expectedCount) => {
+    const { user, services } = await renderApp({ habits: [habit] });
+    services.systemSettings.isScreenReaderEnabled.mockResolvedValue(hasScreenReader);
+    await pressButton(user, 'Open Read');
+
+    await pressButton(user, /^Archive$/);
+    await advanceTime(100);
+    await advanceTime(10_000);
+
+    expect(screen.queryAllByRole('button', { name: 'Undo' })).toHaveLength(expectedCount);
   });
 
   it('scenario 20: archiving one of three habits offline makes room for another', async () => {

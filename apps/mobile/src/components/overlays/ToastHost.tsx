@@ -1,34 +1,19 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useOverlayState, useOverlayStore } from '../../hooks/ui/overlayStore';
+import { useToast } from '../../hooks/ui/useToast';
 import { createThemedStyles, MIN_TARGET_SIZE, RADIUS, SPACING } from '../../theme';
 import { AppText, Touchable } from '../common';
 
-const MESSAGE_DURATION_MS = 4000;
-const ACTION_DURATION_MS = 7000;
 /** Clears the tab bar and a form's footer. */
 const BOTTOM_OFFSET = 72;
 
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const store = useOverlayStore();
-  const toast = useOverlayState((state) => state.toast);
-
-  useEffect(() => {
-    if (!toast) {
-      return;
-    }
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(
-      () => store.setState({ toast: null }),
-      toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [store, toast]);
+  const { toast, dismissToast } = useToast();
 
   if (!toast) {
     return null;
@@ -50,7 +35,7 @@ export function ToastHost(): ReactElement | null {
           <Touchable
             accessibilityLabel={action.title}
             onPress={() => {
-              store.setState({ toast: null });
+              dismissToast();
               action.onPress();
             }}
             style={styles.action}
