@@ -9,21 +9,16 @@ import { browserCamera } from './standIns/browserCamera';
 import { createBrowserCoreServices } from './standIns/browserCoreServices';
 import { browserDateTimePicker } from './standIns/browserDateTimePicker';
 import { browserDocuments } from './standIns/browserDocuments';
-import { followBrowserFontScale } from './standIns/browserFontScale';
 import { browserLocale } from './standIns/browserLocale';
 import { createBrowserNotifier } from './standIns/browserNotifier';
 import { browserPasskeys } from './standIns/browserPasskeys';
+import { preparePhoneWindow } from './standIns/browserWindow';
 import { FakeBilling } from './standIns/fakeBilling';
 
 function prepareBrowser(): void {
-  followBrowserFontScale();
+  preparePhoneWindow();
   // The bottom sheet's text input calls a method that react-native-web has under its older name.
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
-  // A text field draws its own focus border, and the stack navigator leaves a fixed height behind.
-  document.head.insertAdjacentHTML(
-    'beforeend',
-    '<style>input, textarea { outline: none } html body { height: 100% }</style>',
-  );
 }
 
 export function createBrowserServices(apiUrl: string): AppServices {

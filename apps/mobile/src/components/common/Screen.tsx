@@ -31,7 +31,7 @@ interface ScreenFrameProps {
 export function ScreenFrame({ header, children }: ScreenFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <View style={[useStyles().frame, { paddingTop: insets.top }]}>
+    <View style={[useStyles().frame, { paddingTop: Math.max(insets.top, SPACING.md) }]}>
       <ThemeBackdrop />
       {header}
       {children}

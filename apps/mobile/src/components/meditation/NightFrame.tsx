@@ -17,7 +17,10 @@ export function NightFrame({ skyColour, footer, children }: NightFrameProps): Re
   const contentStyle = useScreenContentStyle(true);
   return (
     <View
-      style={[styles.frame, { paddingTop: insets.top, paddingBottom: insets.bottom + SPACING.sm }]}
+      style={[
+        styles.frame,
+        { paddingTop: Math.max(insets.top, SPACING.md), paddingBottom: insets.bottom + SPACING.sm },
+      ]}
     >
       <NightSky topColour={skyColour} />
       <StackHeader title="Meditation" />
