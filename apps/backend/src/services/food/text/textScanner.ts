@@ -9,7 +9,7 @@ import { buildFoodItems } from './foodItems.js';
 import { applyIngredientLists } from './ingredientLists.js';
 import { classifyTokens, getOffset, type Lexeme } from './lexer.js';
 import { SpellingCorrector } from './spellingCorrector.js';
-import { singulariseWord, splitIntoWords, tokenise } from './tokeniser.js';
+import { singulariseWord, splitIntoWords, tokeniseText } from './tokeniser.js';
 import { UsdaSearch } from './usdaSearch.js';
 import { loadVocabulary } from './vocabulary.js';
 
@@ -58,7 +58,7 @@ export async function loadTextScanner(
   const spellingCorrector = buildSpellingCorrector(sources);
 
   return (typedText) => {
-    const tokens = tokenise(typedText).map((token) => spellingCorrector.correctToken(token));
+    const tokens = tokeniseText(typedText).map((token) => spellingCorrector.correctToken(token));
     const clauses = splitIntoClauses(classifyTokens(tokens, sources));
     const resolvedClauses = clauses.map((clause) => resolveClause(clause, sources));
     const typedMentions = resolvedClauses.flatMap((clause) => clause.mentions);

@@ -86,7 +86,7 @@ export function singulariseWord(text: string): string {
   return text.length > 2 ? pluralize.singular(text) : text;
 }
 
-export function tokenise(typedText: string): Token[] {
+export function tokeniseText(typedText: string): Token[] {
   return [...typedText.matchAll(TOKEN_PATTERN)].flatMap(({ 0: source, index, groups = {} }) => {
     if (groups.ignored) return [];
     const text = groups.separator ? ',' : normaliseWord(source);
@@ -99,7 +99,7 @@ export function tokenise(typedText: string): Token[] {
 
 /** Returns the lookup words of a name, an alias or a label. */
 export function splitIntoWords(term: string): string[] {
-  return tokenise(term)
+  return tokeniseText(term)
     .map(({ word }) => word)
     .filter((word) => word !== ',' && word !== '(');
 }
