@@ -47,14 +47,6 @@ export function addBreak(
   return replaceBreaks(habit, [...breaks, { startDate, endDate: habitBreak.endDate }]);
 }
 
-export function skipToday(
-  habit: Habit,
-  checkInDates: ReadonlySet<LocalDate>,
-  today: LocalDate,
-): Habit {
-  return addBreak(habit, { startDate: today, endDate: today }, checkInDates, today);
-}
-
 /** Removes the days of `habitBreak` from `today` on. Its past days stay not due. */
 export function endBreak(habit: Habit, habitBreak: HabitBreak, today: LocalDate): Habit {
   const firstRemovedDate = habitBreak.startDate > today ? habitBreak.startDate : today;

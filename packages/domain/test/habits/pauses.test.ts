@@ -9,7 +9,6 @@ import {
   listRemainingBreaks,
   mergePauses,
   restoreHabit,
-  skipToday,
 } from '../../src';
 import { buildHabit, buildHabitId } from '../builders/habits';
 
@@ -33,7 +32,7 @@ describe('breaks', () => {
   it('keeps the streak across a skipped day', () => {
     const dates = new Set(['2026-11-09', '2026-11-11']);
 
-    const habit = skipToday(buildHabit(), dates, TODAY);
+    const habit = addBreak(buildHabit(), { startDate: TODAY, endDate: TODAY }, dates, TODAY);
 
     expect(getCurrentStreak(habit, dates, '2026-11-11')).toBe(2);
   });
@@ -41,7 +40,9 @@ describe('breaks', () => {
   it('does not skip a day that is checked in', () => {
     const habit = buildHabit();
 
-    expect(skipToday(habit, new Set([TODAY]), TODAY)).toBe(habit);
+    expect(addBreak(habit, { startDate: TODAY, endDate: TODAY }, new Set([TODAY]), TODAY)).toBe(
+      habit,
+    );
   });
 
   it('never starts in the past', () => {
