@@ -1,3 +1,4 @@
+import { sumNumbers } from '@moonlap/domain';
 import { z } from 'zod';
 import { createEmitter } from './emitter';
 import { parseJson } from './parseJson';
@@ -77,6 +78,6 @@ export class LocalValueStore {
   }
 
   countPendingItems(): number {
-    return [...this.pendingCounts.values()].reduce((total, count) => total + count, 0);
+    return sumNumbers([...this.pendingCounts.values()]);
   }
 }

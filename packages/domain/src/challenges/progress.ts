@@ -1,5 +1,5 @@
 import type { Habit } from '@moonlap/api-client';
-import { countDaysBetween, listDates, type LocalDate } from '../common';
+import { clampToRange, countDaysBetween, listDates, type LocalDate } from '../common';
 
 export type ChallengeHabit = Habit & { challengeId: string; endDate: LocalDate };
 
@@ -22,7 +22,10 @@ export function getChallengeProgress(
   const dates = listDates(habit.startDate, habit.endDate);
   return {
     dayCount: dates.length,
-    dayNumber: Math.min(dates.length, Math.max(1, countDaysBetween(habit.startDate, today) + 1)),
+    dayNumber: clampToRange(countDaysBetween(habit.startDate, today) + 1, {
+      min: 1,
+      max: dates.length,
+    }),
     doneCount: dates.filter((date) => checkInDates.has(date)).length,
   };
 }

@@ -7,6 +7,7 @@ export type LocalDate = string;
 export type EpochDay = number;
 
 export const DAYS_PER_WEEK = 7;
+export const MINUTES_PER_HOUR = 60;
 const MS_PER_DAY = 86_400_000;
 const EPOCH_WEEKDAY = 4;
 

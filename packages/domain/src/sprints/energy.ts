@@ -1,10 +1,9 @@
 import type { EnergyLog, Sphere, Sprint } from '@moonlap/api-client';
-import { roundToDecimals, sumNumbers, type LocalDate } from '../common';
+import { MINUTES_PER_HOUR, roundToDecimals, sumNumbers, type LocalDate } from '../common';
 import { getSprintDayNumber, getSprintPhase, SPRINT_ACTION_DAYS } from './phases';
 import { getSprintPlan } from './setup';
 import { SPHERES } from './spheres';
 
-export const MINUTES_PER_HOUR = 60;
 const PACE_ROUNDING_MINUTES = 5;
 const MIN_ROUNDED_PACE_MINUTES = 20;
 

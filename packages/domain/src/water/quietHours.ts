@@ -1,8 +1,8 @@
+import { MINUTES_PER_HOUR } from '../common';
 import type { WaterPreferences } from './waterSettings';
 
 export type QuietHours = Pick<WaterPreferences, 'quietStart' | 'quietEnd'>;
 
-const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
 function parseMinuteOfDay(timeOfDay: string): number {

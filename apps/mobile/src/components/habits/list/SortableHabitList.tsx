@@ -1,4 +1,5 @@
 import type { Habit } from '@moonlap/api-client';
+import { clampToRange } from '@moonlap/domain';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import type Animated from 'react-native-reanimated';
@@ -33,7 +34,7 @@ export function SortableHabitList({
 
   function moveHabit(habit: Habit, offset: number): void {
     const habitIds = habits.map(({ id }) => id).filter((id) => id !== habit.id);
-    const index = Math.min(habitIds.length, Math.max(0, habits.indexOf(habit) + offset));
+    const index = clampToRange(habits.indexOf(habit) + offset, { min: 0, max: habitIds.length });
     habitIds.splice(index, 0, habit.id);
     reorderHabits(habitIds);
     AccessibilityInfo.announceForAccessibility(
